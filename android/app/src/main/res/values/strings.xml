@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SofaJury</string>
+    <string name="app_name">Sofa Jury</string>
 </resources>
