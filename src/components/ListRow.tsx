@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { space } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> {
+  title: string;
+  subtitle?: string;
+  /** Cuts title and subtitle at one line each. */
+  singleLine?: boolean;
+  icon?: IconName;
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron of a row that can be pressed; `null` removes it. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  singleLine,
+  icon,
+  leading,
+  value,
+  danger,
+  disabled,
+  onPress,
+  trailing = onPress && !danger ? <Icon name="chevron-right" size={20} color="quiet" /> : null,
+  ...rest
+}: Props) {
+  const numberOfLines = singleLine ? 1 : undefined;
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={danger ? 'danger' : 'quiet'} />}
+      {leading}
+      <View style={styles.words}>
+        <Text variant="strong" color={danger ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="quiet" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="quiet" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      feedback="highlight"
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.row, disabled && styles.disabled]}
+      {...rest}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row} {...rest}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: 10,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '45%' },
+  disabled: { opacity: 0.4 },
+});
