@@ -1,0 +1,47 @@
+import { Client, DatabaseError } from 'pg';
+import { SetupError } from '../environment';
+import { isDatabaseFault } from './faults';
+import { CONNECT_TIMEOUT_MS } from './pool';
+
+const EXAMPLE = '  DATABASE_URL=postgres://user:password@127.0.0.1:5432/sofajury';
+
+function explain(error: unknown, { host, port, user }: Client): string {
+  if (isDatabaseFault(error) && !(error instanceof DatabaseError)) {
+    return `PostgreSQL cannot be reached at ${host}:${port}.
+Start it, or give its address in the environment or in .env:`;
+  }
+  const reason = error instanceof Error ? error.message : String(error);
+  return `PostgreSQL at ${host}:${port} refused the login as "${user}" (${reason}).
+Give a user, password and database that it accepts, in the environment or in .env:`;
+}
+
+function createClient(databaseUrl: string): Client {
+  try {
+    return new Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    });
+  } catch {
+    throw new SetupError(
+      `DATABASE_URL is not a valid address. Percent-encode any # / ? in the password:\n${EXAMPLE}`,
+    );
+  }
+}
+
+/** Lends a connection of its own for set-up work. If none can be made, says how to fix that. */
+export async function withConnection<Result>(
+  databaseUrl: string,
+  work: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  const client = createClient(databaseUrl);
+  // The running query reports a lost connection.
+  client.on('error', () => {});
+  try {
+    await client.connect().catch((error: unknown) => {
+      throw new SetupError(`${explain(error, client)}\n${EXAMPLE}`, { cause: error });
+    });
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,21 @@
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import { HOUR_MS } from '../../domain/time';
+import type { Feature } from '../context';
+
+const STATIC_FOLDERS = ['./public', '../../assets/fonts', '../../assets/icons'].map(folder =>
+  fileURLToPath(new URL(folder, import.meta.url)),
+);
+
+export function pagesFeature(): Feature {
+  return {
+    root(app) {
+      app.register(fastifyStatic, {
+        root: STATIC_FOLDERS,
+        prefix: '/pages/',
+        wildcard: false,
+        maxAge: HOUR_MS,
+      });
+    },
+  };
+}

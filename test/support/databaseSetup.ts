@@ -1,0 +1,1 @@
+export { beginTestRun as setup } from './database';
