@@ -24,9 +24,14 @@ export function readEnvironment<Schema extends z.ZodType>(
   throw new SetupError(['Check these settings (see .env.example):', ...problems].join('\n'));
 }
 
-/** Runs a command-line entry point, with `.env` loaded underneath the real environment. */
-export async function runCommand(main: () => Promise<void>): Promise<void> {
+/** Adds the settings in `.env` that the environment does not have already. */
+export function loadEnvFile(): void {
   if (existsSync('.env')) process.loadEnvFile('.env');
+}
+
+/** Runs a command-line entry point. */
+export async function runCommand(main: () => Promise<void>): Promise<void> {
+  loadEnvFile();
   try {
     await main();
   } catch (error) {

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,6 +7,7 @@ import { DEFAULT_DATABASE_URL, fillDatabase, siblingDatabase } from '../../dev/d
 import { HOUR_MS } from '../../domain/time';
 import { withConnection } from '../../server/db/connection';
 import { migrate } from '../../server/db/migrate';
+import { loadEnvFile } from '../../server/environment';
 
 const PREFIX = 'sofajury_test_';
 /** Databases of a run this old were left by one that was killed. */
@@ -34,7 +34,7 @@ export const runFolder = () => join(tmpdir(), runName());
 
 /** Names this run for its workers. Resolves to the function that removes all that it made. */
 export async function beginTestRun() {
-  if (existsSync('.env')) process.loadEnvFile('.env');
+  loadEnvFile();
   const run = `${PREFIX}${Date.now()}_${randomBytes(3).toString('hex')}`;
   process.env.TEST_RUN = run;
   const folder = runFolder();
