@@ -1,0 +1,106 @@
+import mapKeys from 'lodash/mapKeys';
+import pickBy from 'lodash/pickBy';
+import type { ZodType } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createEmitter } from './emitter';
+import type { Storage } from './storage';
+
+/** `cache` is a copy of the server's data and goes at sign-out. `outbox` exists nowhere else. */
+type Area = 'cache' | 'outbox';
+
+const SIGNED_OUT = 'local';
+
+export interface AccountMap<V> {
+  /** The current account's values. A change shows here at once, before it is stored. */
+  store: StoreApi<Readonly<Record<string, V>>>;
+  /** Resolves to whether the device stored it. */
+  put(values: Record<string, V>): Promise<boolean>;
+  remove(keys: string[]): Promise<boolean>;
+}
+
+/** Keeps each account's data apart, under keys of the form `<area>/<name>/<owner>/<key>`. */
+export function createAccountStorage(storage: Storage, userId: string | null) {
+  let owner = userId ?? SIGNED_OUT;
+  const switched = createEmitter();
+  const erased = createEmitter<Area>();
+
+  async function openMap<V>(area: Area, name: string, schema: ZodType<V>): Promise<AccountMap<V>> {
+    const prefix = `${area}/${name}/`;
+    const storageKey = (of: string, key: string) => `${prefix}${of}/${key}`;
+
+    // Every owner's values are read now, so that switching accounts needs no wait.
+    const byOwner = new Map<string, Record<string, V>>();
+    for (const [path, value] of await storage.readAll(prefix, schema)) {
+      const [of = '', ...key] = path.split('/');
+      byOwner.set(of, Object.assign(byOwner.get(of) ?? {}, { [key.join('/')]: value }));
+    }
+
+    const store = createStore<Readonly<Record<string, V>>>(() => ({}));
+
+    function show(values: Record<string, V>) {
+      byOwner.set(owner, values);
+      store.setState(values, true);
+    }
+
+    function put(values: Record<string, V>) {
+      const stored = storage.writeMany(mapKeys(values, (_, key) => storageKey(owner, key)));
+      show({ ...store.getState(), ...values });
+      return stored;
+    }
+
+    function remove(keys: string[]) {
+      const removed = storage.remove(keys.map(key => storageKey(owner, key)));
+      const gone = new Set(keys);
+      show(pickBy(store.getState(), (_, key) => !gone.has(key)));
+      return removed;
+    }
+
+    /** What was made while signed out joins the account. It is copied before it is removed. */
+    async function showOwner() {
+      show(byOwner.get(owner) ?? {});
+      const unowned = byOwner.get(SIGNED_OUT);
+      if (owner === SIGNED_OUT || !unowned) return;
+      byOwner.delete(SIGNED_OUT);
+      if (await put({ ...unowned, ...store.getState() })) {
+        await storage.remove(Object.keys(unowned).map(key => storageKey(SIGNED_OUT, key)));
+      }
+    }
+
+    switched.subscribe(() => void showOwner());
+    erased.subscribe(erasedArea => {
+      if (erasedArea === area) show({});
+    });
+    await showOwner();
+    return { store, put, remove };
+  }
+
+  return {
+    openMap,
+
+    /** One cached value of the current account, for what is too large to read at every launch. */
+    cached<V>(name: string, key: string, schema: ZodType<V>) {
+      const madeFor = owner;
+      const storageKey = `cache/${name}/${madeFor}/${key}`;
+      return {
+        read: () => storage.read(storageKey, schema),
+        write: async (value: V) => madeFor === owner && storage.write(storageKey, value),
+        remove: () => storage.remove([storageKey]),
+      };
+    },
+
+    /** Moves to another account, or none, and erases these areas of the one being left. */
+    async switchTo(nextUserId: string | null, erase: Area[]) {
+      const left = owner;
+      if (left === (nextUserId ?? SIGNED_OUT)) return;
+      erase.forEach(erased.emit);
+      owner = nextUserId ?? SIGNED_OUT;
+      switched.emit();
+      await storage.removeWhere(key => {
+        const [area, , of] = key.split('/');
+        return of === left && erase.some(each => each === area);
+      });
+    },
+  };
+}
+
+export type AccountStorage = ReturnType<typeof createAccountStorage>;

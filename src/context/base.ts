@@ -1,0 +1,81 @@
+import { createInstance } from 'i18next';
+import { messages } from '../../assets/locales/en';
+import { createClock } from '../api/clock';
+import { createEmitter } from '../api/emitter';
+import { createOutbox } from '../api/outbox';
+import { createStorage } from '../api/storage';
+import type { Device } from '../types/device';
+import { createPreferences } from './preferences';
+import { createSession } from './session';
+import { createToasts } from './toasts';
+
+/** What every feature's service is built from. */
+export async function createBase(device: Device) {
+  const i18n = createInstance();
+  await i18n.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    resources: { en: { ...messages } },
+    // React Native draws text, never markup.
+    interpolation: { escapeValue: false },
+  });
+
+  const toasts = createToasts(i18n);
+  const onWriteFailure = () => toasts.showFailure({ code: 'storage' });
+  const storage = createStorage(device.storage, onWriteFailure);
+  const [clock, preferences] = await Promise.all([
+    createClock(() => device.now(), storage),
+    createPreferences(storage),
+  ]);
+  const { session, request, accountStorage } = await createSession({
+    device,
+    storage,
+    clock,
+    onWriteFailure,
+  });
+  const isSignedIn = () => session.store.getState().token !== null;
+  const outbox = createOutbox(accountStorage, isSignedIn);
+
+  const woken = createEmitter();
+  const stopped = createEmitter();
+  const wakeIf = (condition: boolean) => {
+    if (condition) woken.emit();
+  };
+
+  woken.subscribe(() => {
+    outbox.drain();
+    if (isSignedIn()) void session.refreshProfile();
+  });
+  stopped.subscribe(outbox.stop);
+  stopped.subscribe(toasts.hide);
+
+  return {
+    device,
+    i18n,
+    toasts,
+    storage,
+    accountStorage,
+    clock,
+    preferences,
+    session,
+    request,
+    outbox,
+    /** Runs at launch, on foreground, on reconnect and at sign-in: the moments to catch up. */
+    onWake: woken.subscribe,
+    onStop: stopped.subscribe,
+    stop: stopped.emit,
+
+    /** Called once every service is listening. */
+    start() {
+      stopped.subscribe(device.foreground.subscribe(wakeIf));
+      stopped.subscribe(device.online.subscribe(wakeIf));
+      stopped.subscribe(
+        session.store.subscribe(({ token }, before) => wakeIf(!!token && token !== before.token)),
+      );
+      woken.emit();
+    },
+  };
+}
+
+export type Base = Awaited<ReturnType<typeof createBase>>;

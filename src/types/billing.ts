@@ -1,0 +1,5 @@
+export interface Billing {
+  getProduct(): Promise<unknown>;
+  purchase(): Promise<unknown>;
+  restore(): Promise<unknown>;
+}
