@@ -1,0 +1,103 @@
+import type { ClientEvents, ScoreEvent, ServerEvents } from '../../domain/groups/events';
+import type { OwnScore, RoomSnapshot } from '../../domain/groups/schemas';
+import { refusalSchema, type RefusalBody } from '../../domain/refusals';
+import { SECOND_MS } from '../../domain/time';
+import type { RoomSocket } from '../types/socket';
+
+// Socket.IO takes up to 45 s to notice a dead link, so silence is timed here. A slow link is only
+// doubted at first: dropping it would cost a new handshake on Wi-Fi that can least afford one.
+const PULSE_AFTER_MS = 2 * SECOND_MS;
+const DOUBT_AFTER_MS = 3.25 * SECOND_MS;
+const LOST_AFTER_MS = 8 * SECOND_MS;
+const SCORE_ACK_MS = 1.25 * SECOND_MS;
+
+export interface LinkListeners {
+  events: ServerEvents;
+  joined(snapshot: RoomSnapshot): void;
+  /** A pulse has gone unanswered. The link may yet recover. */
+  doubted(): void;
+  /** Called once, and last. */
+  lost(refusal?: RefusalBody): void;
+}
+
+/** One socket's stay in a room, from joining until it is lost or closed. */
+export function openRoomLink(socket: RoomSocket, groupId: string, listeners: LinkListeners) {
+  let state: 'joining' | 'live' | 'doubted' | 'closed' = 'joining';
+  let silenceTimers: ReturnType<typeof setTimeout>[] = [];
+
+  function close() {
+    state = 'closed';
+    silenceTimers.forEach(timer => clearTimeout(timer));
+    socket.close();
+  }
+
+  function lose(refusal?: RefusalBody) {
+    if (state === 'closed') return;
+    close();
+    listeners.lost(refusal);
+  }
+
+  function doubt() {
+    state = 'doubted';
+    listeners.doubted();
+  }
+
+  function heard() {
+    if (state === 'closed') return;
+    if (state === 'doubted') state = 'live';
+    silenceTimers.forEach(timer => clearTimeout(timer));
+    silenceTimers = [setTimeout(() => lose(), LOST_AFTER_MS)];
+    if (state === 'joining') return;
+    silenceTimers.push(
+      setTimeout(() => socket.emit('pulse', heard), PULSE_AFTER_MS),
+      setTimeout(doubt, DOUBT_AFTER_MS),
+    );
+  }
+
+  for (const event of Object.keys(listeners.events) as (keyof ServerEvents)[]) {
+    const listener = listeners.events[event] as (...args: unknown[]) => void;
+    socket.on(event, (...args: unknown[]) => {
+      heard();
+      if (state !== 'closed') listener(...args);
+    });
+  }
+  socket.on('connect_error', error => lose(refusalSchema.safeParse(error.data).data));
+  socket.on('disconnect', () => lose());
+  socket.on('connect', () => {
+    heard();
+    socket.emit('join', { groupId }, answer => {
+      if (state === 'closed') return;
+      if ('code' in answer) return lose(answer);
+      state = 'live';
+      heard();
+      listeners.joined(answer);
+    });
+  });
+  heard();
+
+  return {
+    close,
+    isLive: () => state === 'live',
+
+    /** Resolves null when the socket gives no prompt answer, so that HTTP can be tried. */
+    sendScore(score: ScoreEvent): Promise<Omit<OwnScore, 'entryId'> | RefusalBody | null> {
+      if (state !== 'live') return Promise.resolve(null);
+      return new Promise(resolve => {
+        const timer = setTimeout(() => resolve(null), SCORE_ACK_MS);
+        socket.emit('score', score, answer => {
+          clearTimeout(timer);
+          heard();
+          resolve(answer);
+        });
+      });
+    },
+
+    /** Returns whether it was sent. A late reaction would land on the wrong song, so none waits. */
+    sendReaction(reaction: Parameters<ClientEvents['reaction']>[0]): boolean {
+      if (state === 'live') socket.emit('reaction', reaction);
+      return state === 'live';
+    },
+  };
+}
+
+export type RoomLink = ReturnType<typeof openRoomLink>;
