@@ -1,0 +1,5 @@
+import type { Base } from '../base';
+
+export async function createPurchases(_base: Base) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function RevealScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewScorecardScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScorecardsScreen() {
+  return null;
+}
