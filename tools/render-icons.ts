@@ -26,8 +26,7 @@ ${mark}</svg>
 
 for (const icon of iconFiles) {
   const picture = sharp(Buffer.from(drawIcon(icon)));
-  // The App Store refuses an icon that has an alpha channel, even an opaque one.
-  if (icon.path.includes('.appiconset')) picture.removeAlpha();
+  if (icon.opaque) picture.removeAlpha();
   await mkdir(dirname(icon.path), { recursive: true });
   await picture.png({ compressionLevel: 9 }).toFile(icon.path);
 }

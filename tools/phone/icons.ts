@@ -6,6 +6,8 @@ export interface IconFile {
   ground: 'square' | 'rounded' | 'circle' | 'none';
   /** How much of the picture's width the mark takes. */
   markShare: number;
+  /** No alpha channel at all: the App Store refuses an icon that has one. */
+  opaque?: boolean;
 }
 
 const IOS_ASSETS = 'ios/SofaJury/Images.xcassets';
@@ -36,6 +38,7 @@ export const iconFiles: IconFile[] = [
   {
     path: `${IOS_ASSETS}/AppIcon.appiconset/icon.png`,
     pixels: 1024,
+    opaque: true,
     ground: 'square',
     markShare: 0.82,
   },
