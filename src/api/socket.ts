@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client';
-import type { OpenSocket } from '../types/socket';
+import type { OpenSocket, RoomSocket } from '../types/socket';
 
 export function socketOpener(serverUrl: string): OpenSocket {
   return token =>
@@ -9,5 +9,5 @@ export function socketOpener(serverUrl: string): OpenSocket {
       transports: ['websocket'],
       reconnection: false,
       forceNew: true,
-    });
+    }) as RoomSocket;
 }
