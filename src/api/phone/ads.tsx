@@ -1,0 +1,3 @@
+import type { Ads } from '../../types/ads';
+
+export const createPhoneAds: (bannerUnitId: string) => Ads | null = () => null;
