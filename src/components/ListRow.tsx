@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { space } from './theme';
+import { colors, space } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> {
@@ -10,6 +10,8 @@ interface Props extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' |
   subtitle?: string;
   /** Cuts title and subtitle at one line each. */
   singleLine?: boolean;
+  /** Draws a line under it, for a long list outside a panel. */
+  ruled?: boolean;
   icon?: IconName;
   leading?: ReactNode;
   value?: string;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   subtitle,
   singleLine,
+  ruled,
   icon,
   leading,
   value,
@@ -34,6 +37,7 @@ export function ListRow({
   ...rest
 }: Props) {
   const numberOfLines = singleLine ? 1 : undefined;
+  const style = [styles.row, ruled && styles.ruled, disabled && styles.disabled];
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? 'danger' : 'quiet'} />}
@@ -58,17 +62,11 @@ export function ListRow({
   );
 
   return onPress ? (
-    <Touchable
-      feedback="highlight"
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.row, disabled && styles.disabled]}
-      {...rest}
-    >
+    <Touchable feedback="highlight" disabled={disabled} onPress={onPress} style={style} {...rest}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row} {...rest}>
+    <View style={style} {...rest}>
       {content}
     </View>
   );
@@ -83,6 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: 10,
   },
+  ruled: { minHeight: 64, borderBottomColor: colors.panel, borderBottomWidth: 1 },
   words: { flex: 1 },
   value: { maxWidth: '45%' },
   disabled: { opacity: 0.4 },

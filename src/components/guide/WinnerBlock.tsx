@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LabelledEntry } from '../../types/entry';
+import { Flag } from '../Flag';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { colors, radius, space } from '../theme';
+import { Touchable } from '../Touchable';
+
+export function WinnerBlock({ entry, onPress }: { entry: LabelledEntry; onPress: () => void }) {
+  const { t } = useTranslation('guide');
+  const { points } = entry;
+  return (
+    <Touchable testID="winner" onPress={onPress} style={styles.block}>
+      <Flag code={entry.nationCode} width={54} />
+      <View style={styles.words}>
+        <View style={styles.kicker}>
+          <Icon name="trophy" size={14} color="ground" />
+          <Text variant="smallStrong" color="ground">
+            {t('outcome.winner')}
+          </Text>
+        </View>
+        <Text variant="lead" color="ground">
+          {entry.nationName}
+        </Text>
+        <Text variant="small" color="ground" numberOfLines={2}>
+          {entry.song} · {entry.artistName}
+        </Text>
+      </View>
+      {points !== null && (
+        <Text variant="headline" color="ground">
+          {points}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    marginHorizontal: space.m,
+    marginVertical: space.xs,
+    padding: space.m,
+    backgroundColor: colors.mine,
+    borderRadius: radius.l,
+  },
+  words: { flex: 1 },
+  kicker: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});
