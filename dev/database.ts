@@ -6,8 +6,6 @@ import { migrate } from '../server/db/migrate';
 import { createPool } from '../server/db/pool';
 import { SetupError } from '../server/environment';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/sofajury';
-
 const CATALOGUE_DIR = fileURLToPath(new URL('../data/catalogue', import.meta.url));
 const NO_SUCH_DATABASE = '3D000';
 

@@ -42,6 +42,7 @@ export class RequestLog extends LogController {
   override requestCompleted(error: Error | null, request: FastifyRequest, reply: FastifyReply) {
     const line = { req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
     if (error) reply.log.warn({ ...line, err: error }, 'reply failed');
+    else if (request.url.startsWith('/health')) reply.log.debug(line, 'request');
     else reply.log.info(line, 'request');
   }
 }

@@ -2,7 +2,11 @@ import { resolve } from 'node:path';
 import * as z from 'zod';
 import { readEnvironment, type Environment } from './environment';
 
-const commaSeparated = z.string().transform(list => list.split(',').map(item => item.trim()));
+export const portSchema = z.coerce.number('must be a port number').int().min(1).max(65535);
+
+export const commaSeparated = z
+  .string()
+  .transform(list => list.split(',').map(item => item.trim()));
 
 const proxySchema = z.union(
   [z.enum(['none', 'loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
@@ -14,11 +18,13 @@ const fingerprintSchema = z
   .toUpperCase()
   .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints, as AB:CD:...');
 
-/** All that the operator's commands need; the server needs these too. */
+const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database');
+
+/** All that the operator's commands need. The defaults are those of a developer's computer. */
 export const storageSchema = z.object({
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database'),
+  DATABASE_URL: databaseUrlSchema.default('postgres://postgres@127.0.0.1:5432/sofajury'),
   MEDIA_DIR: z
     .string()
     .default('media')
@@ -26,6 +32,7 @@ export const storageSchema = z.object({
 });
 
 const serverSchema = storageSchema.extend({
+  DATABASE_URL: databaseUrlSchema,
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must look like https://sofajury.example', abort: true })
     .refine(url => new URL(url).pathname === '/', 'must not have a path')
@@ -37,7 +44,7 @@ const serverSchema = storageSchema.extend({
   OPERATOR_ADDRESS: z.string(),
   OPERATOR_EMAIL: z.email('must be an e-mail address'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must look like redis://host:6379' }).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

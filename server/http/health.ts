@@ -8,10 +8,10 @@ export function healthFeature({ pool }: ServerContext): Feature {
       });
 
       // Liveness. The app also asks here to learn whether it is online.
-      app.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
+      app.get('/health', () => ({ status: 'ok' }));
 
       // Readiness. Redis is left out, because a process serves on without it.
-      app.get('/health/ready', { logLevel: 'warn' }, async () => {
+      app.get('/health/ready', async () => {
         await pool.query('SELECT 1');
         return { status: 'ok' };
       });

@@ -3,11 +3,12 @@ import { mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Client } from 'pg';
-import { DEFAULT_DATABASE_URL, fillDatabase, siblingDatabase } from '../../dev/database';
+import { fillDatabase, siblingDatabase } from '../../dev/database';
 import { HOUR_MS } from '../../domain/time';
 import { withConnection } from '../../server/db/connection';
 import { migrate } from '../../server/db/migrate';
-import { loadEnvFile } from '../../server/environment';
+import { loadEnvFile, readEnvironment } from '../../server/environment';
+import { storageSchema } from '../../server/settings';
 
 const PREFIX = 'sofajury_test_';
 /** Databases of a run this old were left by one that was killed. */
@@ -17,7 +18,7 @@ const ABANDONED_AFTER_MS = 2 * HOUR_MS;
 export type Contents = 'nothing' | 'tables' | 'catalogue';
 
 const urlOf = (name: string) =>
-  siblingDatabase(process.env.DATABASE_URL || DEFAULT_DATABASE_URL, name);
+  siblingDatabase(readEnvironment(storageSchema, process.env).DATABASE_URL, name);
 const asAdmin = (work: (admin: Client) => Promise<unknown>) =>
   withConnection(urlOf('postgres'), work);
 const drop = (admin: Client, name: string) =>

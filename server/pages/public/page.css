@@ -113,3 +113,63 @@ a {
   border-radius: 12px;
   background: var(--panel);
 }
+
+address {
+  font-style: normal;
+}
+
+strong,
+label {
+  font-weight: 600;
+}
+
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 24px;
+  margin-top: 32px;
+  padding-top: 8px;
+  border-top: 1px solid var(--key);
+}
+
+nav a {
+  min-width: 44px;
+  padding: 10px 0;
+  color: var(--quiet);
+}
+
+input,
+button {
+  width: 100%;
+  min-height: 48px;
+  padding: 8px 12px;
+  border-radius: 8px;
+  font: inherit;
+}
+
+input {
+  margin: 4px 0 12px;
+  border: 1px solid var(--outline);
+  background: var(--ground);
+  color: inherit;
+}
+
+button {
+  border: 0;
+  background: var(--mine);
+  color: var(--ground);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+button:active {
+  opacity: 0.7;
+}
+
+button.danger {
+  background: var(--danger);
+}
+
+.problem {
+  color: var(--danger);
+}
