@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { GroupSummary } from '../../../domain/groups/schemas';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { colors, radius } from '../../components/theme';
+import { useFormat } from '../../components/useFormat';
+import { useLabels } from '../../context/catalogue/hooks';
+import { useGroupTitle } from '../../context/groups/hooks';
+
+function GroupRow({ group }: { group: GroupSummary }) {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+  const labels = useLabels();
+  const format = useFormat();
+  const isOpen = group.state === 'open';
+  const facts = [
+    group.title && labels.showOfYear(group.showId),
+    t('people', { count: group.memberCount }),
+    group.closedAt && format.date(group.closedAt, 'short'),
+  ];
+
+  return (
+    <ListRow
+      testID="group-row"
+      title={useGroupTitle(group)}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      leading={
+        <View style={[styles.tile, isOpen && styles.open]}>
+          <Icon name={isOpen ? 'sofa' : 'trophy-outline'} color={isOpen ? 'ground' : 'quiet'} />
+        </View>
+      }
+      trailing={isOpen && group.isHost ? <Badge label={t('host')} color="mine" /> : undefined}
+      onPress={() => navigation.navigate('Room', { groupId: group.id })}
+    />
+  );
+}
+
+/** A titled list of groups, or nothing when there are none. */
+export function GroupRows({ title, groups }: { title: string; groups: GroupSummary[] }) {
+  if (groups.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Panel rows>
+        {groups.map(group => (
+          <GroupRow key={group.id} group={group} />
+        ))}
+      </Panel>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.key,
+    borderRadius: radius.m,
+  },
+  open: { backgroundColor: colors.room },
+});
