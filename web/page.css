@@ -32,7 +32,7 @@ body {
 }
 
 /* Two rings drawn inside, so that focus shows on amber and green alike and is never clipped. */
-:focus-visible:not(input, textarea) {
+:focus-visible:not(input, textarea, [tabindex='-1']) {
   outline: 2px solid #f3ecdc;
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px #071411;

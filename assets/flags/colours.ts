@@ -1,12 +1,13 @@
-const red = '#D2283C';
-const maroon = '#9E2B3A';
+const red = '#E5354A';
+const maroon = '#B3374A';
 const orange = '#F28C28';
 const yellow = '#FFCE3A';
 const green = '#1F9254';
 const sky = '#3C95E0';
-const blue = '#1553B0';
+const blue = '#2468D4';
 const white = '#F3ECDC';
-const black = '#23272A';
+// Lifted, since true black would vanish on the dark ground.
+const black = '#4D5559';
 
 /** Each flag's main colours, from one palette so that all artwork belongs together. */
 export const nationColours: Record<string, string[] | undefined> = {
@@ -18,7 +19,7 @@ export const nationColours: Record<string, string[] | undefined> = {
   AZ: [sky, red, green],
   BA: [blue, yellow, white],
   BE: [black, yellow, red],
-  BG: [green, white, red],
+  BG: [white, green, red],
   BY: [red, green, white],
   CH: [red, white],
   CS: [blue, white, red],
@@ -50,7 +51,7 @@ export const nationColours: Record<string, string[] | undefined> = {
   MT: [red, white],
   NL: [red, white, blue],
   NO: [red, white, blue],
-  PL: [red, white],
+  PL: [white, red],
   PT: [green, yellow, red],
   RO: [blue, yellow, red],
   RS: [red, blue, white],

@@ -34,6 +34,8 @@ export function Overlay({ label, position, onClose, children }: Props) {
       />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View
+          // Takes the first focus, so that a stray Enter cannot press a destructive button.
+          tabIndex={-1}
           onAccessibilityEscape={onClose}
           style={[styles.stage, { justifyContent: position, paddingTop: top + space.l }]}
         >

@@ -8,7 +8,8 @@ import { IconButton } from './IconButton';
 import { Lamps } from './Lamps';
 import { ScoreKeys } from './ScoreKeys';
 import { Text } from './Text';
-import { colors, space } from './theme';
+import { colors, space, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
 
 const NARROW_WIDTH = 360;
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
@@ -32,7 +33,8 @@ export const ScorePad = memo(function ScorePad(props: Props) {
   const { entry, value, onScore, onHaptic, onPrevious, onNext } = props;
   const { onNote, hasNote, disabled, onDisabledPress } = props;
   const { t } = useTranslation('common');
-  const crowded = useWindowDimensions().width < NARROW_WIDTH && Boolean(onNote);
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
+  const crowded = narrow && Boolean(onNote);
   const [twelvesGiven, setTwelvesGiven] = useState(0);
 
   function pick(score: number) {
@@ -62,10 +64,8 @@ export const ScorePad = memo(function ScorePad(props: Props) {
             onPress={onNote}
           />
         )}
-        <IconButton
-          icon="backspace-outline"
-          color="quiet"
-          label={t('score.clear')}
+        <ClearButton
+          iconOnly={narrow}
           disabled={disabled || !value}
           onPress={() => onScore(null)}
         />
@@ -99,15 +99,37 @@ export const ScorePad = memo(function ScorePad(props: Props) {
         )}
       </View>
       <View style={styles.footlights}>
-        {twelvesGiven > 0 && <Lamps key={twelvesGiven} size={10} motion="flash" />}
+        {twelvesGiven > 0 && <Lamps key={twelvesGiven} motion="flash" />}
       </View>
     </View>
   );
 });
 
+function ClearButton(props: { iconOnly: boolean; disabled: boolean; onPress: () => void }) {
+  const { iconOnly, ...button } = props;
+  const { t } = useTranslation('common');
+  const label = t('score.clear');
+  if (iconOnly)
+    return <IconButton icon="backspace-outline" color="quiet" label={label} {...button} />;
+  return (
+    <Touchable style={[styles.clear, button.disabled && styles.disabled]} {...button}>
+      <Text variant="smallStrong" color="quiet" align="center" {...oneLine}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  pad: { paddingHorizontal: space.m, paddingBottom: space.s, backgroundColor: colors.panel },
+  pad: { paddingHorizontal: space.m, paddingBottom: space.m, backgroundColor: colors.panel },
   header: { height: 52, flexDirection: 'row', alignItems: 'center', marginRight: -space.s },
   words: { flex: 1, marginLeft: space.s },
-  footlights: { position: 'absolute', top: -5, alignSelf: 'center', pointerEvents: 'none' },
+  clear: {
+    minWidth: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+  },
+  disabled: { opacity: 0.3 },
+  footlights: { position: 'absolute', bottom: 2, alignSelf: 'center', pointerEvents: 'none' },
 });

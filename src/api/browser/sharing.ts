@@ -27,17 +27,12 @@ async function shareFile(file: File) {
   return (await openShareSheet({ files: [file] })) ?? download(file);
 }
 
-// Fetching the data URI would be shorter, but the page's security policy forbids it.
-function bytesOf(dataUri: string) {
-  const binary = atob(dataUri.slice(dataUri.indexOf(',') + 1));
-  return Uint8Array.from(binary, character => character.charCodeAt(0));
-}
-
 export const browserSharing: Sharing = {
   capture: (view, pixels) => captureRef(view, { ...pixels, format: 'png', result: 'data-uri' }),
 
   async shareImage({ uri, fileName }) {
-    return shareFile(new File([bytesOf(uri)], fileName, { type: 'image/png' }));
+    const image = await (await fetch(uri)).blob();
+    return shareFile(new File([image], fileName, { type: 'image/png' }));
   },
 
   shareCsv: ({ text, fileName }) => shareFile(new File([text], fileName, { type: 'text/csv' })),
