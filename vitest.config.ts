@@ -11,7 +11,7 @@ export default defineConfig({
         test: {
           name: 'node',
           include: ['test/**/*.test.ts'],
-          exclude: ['test/app/**', 'test/faults/**'],
+          exclude: ['test/app/**', 'test/faults/**', 'test/production/**'],
           testTimeout: 30_000,
           hookTimeout: 90_000,
           expect: { poll: { timeout: 10_000 } },
@@ -24,6 +24,15 @@ export default defineConfig({
           fileParallelism: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'production',
+          include: ['test/production/**/*.test.ts'],
+          testTimeout: 120_000,
+          hookTimeout: 600_000,
           expect: { poll: { timeout: 30_000 } },
         },
       },
