@@ -1,0 +1,26 @@
+import pickBy from 'lodash/pickBy';
+import { personalRanking, type Rankable } from '../scoring';
+import type { Score, Scorecard } from './schemas';
+
+type Scores = Scorecard['scores'];
+
+export function withoutBlanks(scores: Scores): Scores {
+  return pickBy(scores, score => score.value !== null || score.note !== '');
+}
+
+/** Clearing a score keeps its note, and the other way round. */
+export function changeScore(scores: Scores, entryId: string, change: Partial<Score>): Scores {
+  const score = { value: null, note: '', ...scores[entryId], ...change };
+  return withoutBlanks({ ...scores, [entryId]: score });
+}
+
+export function scorecardRanking<E extends Rankable & { id: string }>(
+  entries: readonly E[],
+  card: Scorecard | undefined,
+) {
+  return personalRanking(entries, entry => card?.scores[entry.id]?.value);
+}
+
+export function scoredCount(entries: readonly { id: string }[], card: Scorecard | undefined) {
+  return entries.filter(entry => card?.scores[entry.id]?.value).length;
+}
