@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, type ConfigEnv, type UserConfig } from 'vite';
 import { fonts } from './web/plugins/fonts.ts';
 import { offline } from './web/plugins/offline.ts';
+import { precompress } from './web/plugins/precompress.ts';
 import { worklets } from './web/plugins/worklets.ts';
 
 // React Native libraries ship their browser code as `.web` files, and some leave JSX in `.js`.
@@ -38,7 +39,7 @@ export function browserConfig({ command }: ConfigEnv): UserConfig {
 export default defineConfig(env =>
   mergeConfig(browserConfig(env), {
     root: path.join(import.meta.dirname, 'web'),
-    plugins: [offline()],
+    plugins: [offline(), precompress()],
     build: { outDir: '../dist/web' },
   }),
 );

@@ -8,11 +8,13 @@ import { YouTubePlayer } from './YouTubePlayer';
 const SESSION_KEY = 'sofajury.session';
 const TAP_MS = 10;
 
-// Async, so that a browser that blocks storage rejects instead of throwing.
+/** Rejects where the browser blocks storage. */
+const storage = () => new Promise<Storage>(resolve => resolve(localStorage));
+
 const secret: SecretStore = {
-  read: async () => localStorage.getItem(SESSION_KEY),
-  write: async session => localStorage.setItem(SESSION_KEY, session),
-  clear: async () => localStorage.removeItem(SESSION_KEY),
+  read: async () => (await storage()).getItem(SESSION_KEY),
+  write: async session => (await storage()).setItem(SESSION_KEY, session),
+  clear: async () => (await storage()).removeItem(SESSION_KEY),
 };
 
 export function createBrowserDevice(): Device {
