@@ -1,3 +1,5 @@
+/* global __DEV__ */
+
 // Hermes has neither crypto nor Intl.PluralRules, so these two load before anything else.
 import 'react-native-get-random-values';
 import 'intl-pluralrules';

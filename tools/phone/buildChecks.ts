@@ -5,7 +5,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import * as z from 'zod';
 import { checkBundleSources } from './bundleSources';
-import { assertSameItems, type Checks, type Platform, PLATFORMS, type Project } from './project';
+import { assertSameItems, type Checks, type Project } from './project';
+
+const PLATFORMS = ['android', 'ios'] as const;
+type Platform = (typeof PLATFORMS)[number];
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {

@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { DOMParser, type Document, type Element, onWarningStopParsing } from '@xmldom/xmldom';
 import { parse as parsePlist } from 'plist';
+import * as z from 'zod';
 
 export const APP = {
   id: 'app.sofajury',
@@ -10,24 +11,25 @@ export const APP = {
   module: 'SofaJury',
   scheme: 'sofajury',
 };
-export const PLATFORMS = ['android', 'ios'] as const;
-export type Platform = (typeof PLATFORMS)[number];
+
+const packageSchema = z.object({ dependencies: z.record(z.string(), z.string()) });
 
 /** Reads and parses the files under a project's root. */
 export function openProject(root: string) {
   const path = (file: string) => resolve(root, file);
   const text = (file: string) => readFileSync(path(file), 'utf8');
+  const json = (file: string): unknown => JSON.parse(text(file));
   return {
     root,
     path,
     text,
+    json,
     has: (file: string) => existsSync(path(file)),
-    json: (file: string): unknown => JSON.parse(text(file)),
     plist: (file: string): unknown => parsePlist(text(file)),
     xml: (file: string) =>
       new DOMParser({ onError: onWarningStopParsing }).parseFromString(text(file), 'text/xml'),
     /** The names of the packages that ship. */
-    dependencies: () => Object.keys(JSON.parse(text('package.json')).dependencies),
+    dependencies: () => Object.keys(packageSchema.parse(json('package.json')).dependencies),
     fontsIn: (folder: string) => readdirSync(path(folder)).filter(file => file.endsWith('.ttf')),
 
     /** For Groovy, Kotlin, Swift and Ruby, which are searched as text, without comment lines. */

@@ -30,5 +30,5 @@ export const phoneSharing: Sharing = {
   shareImage: ({ uri, fileName }) => shareFile(uri, fileName),
   shareCsv: ({ text, fileName }) => shareFile(`data:text/csv;base64,${toBase64(text)}`, fileName),
   shareText: message => openSheet({ message }),
-  copyText: async text => Clipboard.setString(text),
+  copyText: text => Promise.resolve(Clipboard.setString(text)),
 };
