@@ -1,4 +1,4 @@
-import snakeCase from 'lodash/snakeCase';
+import snakeCase from 'lodash/snakeCase.js';
 import {
   catalogueTablesSchema,
   type Artist,

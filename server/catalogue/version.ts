@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import once from 'lodash/once';
+import once from 'lodash/once.js';
 import type { Pool } from 'pg';
 import { indexCatalogue } from '../../domain/catalogue/catalogue';
 import { catalogueTablesSchema } from '../../domain/catalogue/schemas';
