@@ -1,3 +1,4 @@
+import findLastIndex from 'lodash/findLastIndex';
 import pickBy from 'lodash/pickBy';
 import { personalRanking, type Rankable } from '../scoring';
 import type { Score, Scorecard } from './schemas';
@@ -23,4 +24,13 @@ export function scorecardRanking<E extends Rankable & { id: string }>(
 
 export function scoredCount(entries: readonly { id: string }[], card: Scorecard | undefined) {
   return entries.filter(entry => card?.scores[entry.id]?.value).length;
+}
+
+/** Where to carry on: after the last song that has a score, or at the top once the show is done. */
+export function entryToScoreNext<E extends { id: string }>(
+  entries: readonly E[],
+  card: Scorecard | undefined,
+): E | undefined {
+  const lastScored = findLastIndex(entries, entry => Boolean(card?.scores[entry.id]?.value));
+  return entries[lastScored + 1] ?? entries[0];
 }

@@ -8,6 +8,8 @@ import type { Base } from '../base';
 
 interface RefreshState {
   isRefreshing: boolean;
+  /** Whether a fetch for this account has ended since launch, well or badly. */
+  hasTried: boolean;
   failure: Failure | null;
 }
 
@@ -18,7 +20,11 @@ export async function openConfirmed({ accountStorage, request, session }: Base) 
     accountStorage.openMap('cache', 'scorecards', scorecardSchema),
     accountStorage.openMap('cache', 'scorecardSync', z.int()),
   ]);
-  const refreshState = createStore<RefreshState>(() => ({ isRefreshing: false, failure: null }));
+  const refreshState = createStore<RefreshState>(() => ({
+    isRefreshing: false,
+    hasTried: false,
+    failure: null,
+  }));
   // An answer that was already on its way must not bring a deleted card back.
   const deletedIds = new Set<string>();
   const revision = () => progress.store.getState().revision ?? 0;
@@ -67,13 +73,13 @@ export async function openConfirmed({ accountStorage, request, session }: Base) 
       refreshState.setState({ isRefreshing: true });
       running = catchUp().then(failure => {
         running = undefined;
-        refreshState.setState({ isRefreshing: false, failure });
+        refreshState.setState({ isRefreshing: false, hasTried: true, failure });
       });
     }
     return running ?? Promise.resolve();
   }
 
-  session.onAccountChange(() => refreshState.setState({ failure: null }));
+  session.onAccountChange(() => refreshState.setState({ hasTried: false, failure: null }));
 
   return {
     store: cards.store,

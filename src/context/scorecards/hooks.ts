@@ -26,26 +26,26 @@ export function useScore(id: string, entryId: string): Score | undefined {
 }
 
 /** Last edited first. */
-export function useScorecardIds(): string[] {
-  return useScorecards(
-    useShallow(cards => orderBy(Object.values(cards), 'updatedAt', 'desc').map(card => card.id)),
-  );
+export function useScorecardList(): Scorecard[] {
+  return useScorecards(useShallow(cards => orderBy(Object.values(cards), 'updatedAt', 'desc')));
 }
 
 export function useScorecardsRefresh() {
   return useStore(useServices().scorecards.refreshState);
 }
 
-export type SaveState = 'localOnly' | 'sending' | 'waiting' | 'refused' | 'synced';
+export type SaveState = 'draft' | 'localOnly' | 'sending' | 'waiting' | 'refused' | 'synced';
 
 /** Where a card's latest edit has got to, and why if the server refused it. */
 export function useSaveState(id: string): { state: SaveState; refusal?: Failure } {
   const { unsent, sendFailures } = useServices().scorecards;
   const hasAccount = useSession(session => session.profile !== null);
   const hasToken = useSession(session => session.token !== null);
+  const isStored = useScorecards(cards => id in cards);
   const isUnsent = useStore(unsent, writes => id in writes);
   const failure = useStore(sendFailures, failures => failures[id]);
 
+  if (!isStored) return { state: 'draft' };
   if (!hasAccount) return { state: 'localOnly' };
   if (!isUnsent) return { state: 'synced' };
   if (failure && !isPassing(failure)) return { state: 'refused', refusal: failure };

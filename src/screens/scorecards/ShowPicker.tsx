@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Contest, Show } from '../../../domain/catalogue/schemas';
 import { showToScore } from '../../../domain/scorecards/showToScore';
 import { Flag } from '../../components/Flag';
+import { RadioRow } from '../../components/forms/RadioRow';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { colors, radius, space } from '../../components/theme';
@@ -102,17 +102,10 @@ function ShowOption({ show, isChosen, onChange }: OptionProps) {
   const wasCancelled = catalogue.contest(show.year)?.cancelled;
 
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isChosen}
+    <RadioRow
+      checked={isChosen}
       title={labels.show(show)}
       subtitle={wasCancelled ? songs : `${format.date(show.date, 'short')} · ${songs}`}
-      trailing={
-        <Icon
-          name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
-          color={isChosen ? 'mine' : 'outline'}
-        />
-      }
       onPress={() => onChange(show.id)}
     />
   );
