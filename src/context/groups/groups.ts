@@ -14,11 +14,14 @@ import type { Base } from '../base';
 import type { Room } from '../room/room';
 import type { Rooms } from '../room/rooms';
 
-export type GroupDetails = Omit<NewGroup, 'id'>;
+type GroupDetails = Omit<NewGroup, 'id'>;
 
 export function isHostOf({ members, seat }: Pick<RoomSnapshot, 'members' | 'seat'>): boolean {
   return members.some(member => member.isHost && member.seat === seat);
 }
+
+/** Whether a room could not be opened because it is not this user's, rather than not for now. */
+export const hasNoSeat = (failure: Failure) => !isPassing(failure);
 
 function summarise(room: Pick<RoomSnapshot, 'group' | 'members' | 'seat'>): GroupSummary {
   const { id, showId, title, state, createdAt, closedAt } = room.group;
@@ -60,13 +63,13 @@ export async function createGroups(base: Base, rooms: Rooms) {
     keep(result.value.groups);
   }
 
-  function takeSeat(result: Result<RoomSnapshot>, displayName: string) {
+  function takeSeat(result: Result<RoomSnapshot>) {
     if (!result.ok) return result;
     const { id } = result.value.group;
     rooms.get(id).accept(result.value);
     amend(id, summarise(result.value));
-    // The first name that someone chooses is offered again in their next group.
-    if (!session.store.getState().profile?.displayName) void session.changeProfile({ displayName });
+    // The server keeps the first name that someone chooses, to be offered in their next group.
+    if (!session.store.getState().profile?.displayName) void session.refreshProfile();
     return result;
   }
 
@@ -84,16 +87,15 @@ export async function createGroups(base: Base, rooms: Rooms) {
       unanswered = { id, details };
       const result = await api.create({ ...details, id });
       if (result.ok) unanswered = undefined;
-      return takeSeat(result, details.displayName);
+      return takeSeat(result);
     },
 
-    join: async (code: string, displayName: string) =>
-      takeSeat(await api.join(code, displayName), displayName),
+    join: async (code: string, displayName: string) => takeSeat(await api.join(code, displayName)),
 
     /** Keeps the list in step with a room until the returned function is called. */
     follow: (room: Room) =>
       room.store.subscribe(({ group, members, seat, failure }, before) => {
-        if (failure && !isPassing(failure)) amend(room.id, null);
+        if (failure && hasNoSeat(failure)) amend(room.id, null);
         else if (group && (group !== before.group || members !== before.members)) {
           amend(room.id, summarise({ group, members, seat }));
         }

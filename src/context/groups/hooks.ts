@@ -1,13 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { combinedRanking } from '../../../domain/board';
 import type { Group } from '../../../domain/groups/schemas';
+import type { LabelledEntry } from '../../types/entry';
 import { useLabels } from '../catalogue/hooks';
 import { useServices } from '../hooks';
-import { useRoomState } from '../room/hooks';
+import { useRoom, useRoomState } from '../room/hooks';
 import type { Room } from '../room/room';
 import { isHostOf } from './groups';
 
@@ -23,6 +25,14 @@ export function useGroupList() {
     const [open, past] = partition(newestFirst, group => group.state === 'open');
     return { open, past, isKnown: list !== undefined, failure };
   }, [list, failure]);
+}
+
+/** A live room whose closing or leaving shows in the list at once, with no need to fetch it. */
+export function useListedRoom(groupId: string): Room {
+  const { groups } = useServices();
+  const room = useRoom(groupId);
+  useEffect(() => groups.follow(room), [groups, room]);
+  return room;
 }
 
 /** What a group is called: its title, or else its show. */
@@ -49,4 +59,10 @@ export function useSeatName(room: Room): (seat: number) => string {
 
 export function useIsHost(room: Room): boolean {
   return useRoomState(room, isHostOf);
+}
+
+/** The live board. Whatever calls this re-renders with every score in the room. */
+export function useRanking(room: Room, entries: readonly LabelledEntry[]) {
+  const ballots = useRoomState(room, state => state.ballots);
+  return useMemo(() => combinedRanking(entries, ballots), [entries, ballots]);
 }

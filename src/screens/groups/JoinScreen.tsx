@@ -1,3 +1,18 @@
-export function JoinScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../types/navigation';
+import { SignInGate } from '../account/SignInGate';
+import { JoinSteps } from './join/JoinSteps';
+
+export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
+  const { t } = useTranslation('groups');
+  const code = route.params?.code ?? '';
+  return (
+    <SignInGate title={t('join.title')} reason={t('join.signIn')}>
+      <JoinSteps
+        key={code}
+        linkedCode={code}
+        onSeated={groupId => navigation.replace('Room', { groupId })}
+      />
+    </SignInGate>
+  );
 }
