@@ -1,6 +1,6 @@
 import { fold } from '../text';
 
-/** Words are folded and have a space on either side, so that `includes` can find their edges. */
+/** Holds folded text as `| rock me || riva |`, so that `includes` can find where words and names end. */
 export interface Searchable<Item> {
   item: Item;
   /** The words of its own name, which count for more. */
@@ -30,7 +30,9 @@ export function wordsOfEach(texts: readonly string[]): string[] {
     .replace(PUNCTUATION, '.')
     .split('\0')
     .map(text =>
-      text.includes('.') ? ` ${apart(text).join(' ')} | ${joined(text).join(' ')} |` : ` ${text} |`,
+      text.includes('.')
+        ? `| ${apart(text).join(' ')} | ${joined(text).join(' ')} |`
+        : `| ${text} |`,
     );
 }
 
@@ -38,7 +40,7 @@ const apart = (text: string) => text.split(/[\s.]+/).filter(Boolean);
 const joined = (text: string) => apart(text.split('.').join(''));
 
 function reading(words: string[]) {
-  const phrase = ` ${words.join(' ')}`;
+  const phrase = `| ${words.join(' ')}`;
   return {
     phrase,
     wholeName: `${phrase} |`,
@@ -66,8 +68,8 @@ function scoreOf({ name, words }: Searchable<unknown>, query: Query[number]): nu
     if (words.includes(term.whole)) score += POINTS.wholeWord;
     if (name.includes(term.start)) score += POINTS.inName;
   }
-  if (!name.startsWith(query.phrase)) return score;
-  return score + (name.startsWith(query.wholeName) ? POINTS.wholeName : POINTS.nameStart);
+  if (!name.includes(query.phrase)) return score;
+  return score + (name.includes(query.wholeName) ? POINTS.wholeName : POINTS.nameStart);
 }
 
 function rank<Item>(rows: readonly Searchable<Item>[], query: Query[number]): Matches<Item> {

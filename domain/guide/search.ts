@@ -36,7 +36,7 @@ function searchableRows(catalogue: Catalogue) {
   const nationWords = new Map(nations.map(row => [row.item.code, row.words]));
 
   const contests = catalogue.contests.map(item => {
-    const name = ` ${item.year} |${wordsOf(item.hostCity)}`;
+    const name = `| ${item.year} |${wordsOf(item.hostCity)}`;
     const host = nationWords.get(item.hostCountryCode) ?? '';
     return { item, name, words: name + wordsOf(item.venue) + host };
   });

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Lamps } from '../../../components/Lamps';
 import { colors, COLUMN_WIDTH, space } from '../../../components/theme';
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function Player({ videoId, title, onFailure }: Props) {
+  const { t } = useTranslation('common');
   const { VideoPlayer } = useServices().device;
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const height = Math.max(Math.round((width * 9) / 16), MIN_HEIGHT);
@@ -40,7 +42,13 @@ export function Player({ videoId, title, onFailure }: Props) {
         />
       </View>
       {/* Under the player, since YouTube allows nothing on top of it. */}
-      <View style={styles.footlights}>{!ready && <Lamps motion="loop" />}</View>
+      <View style={styles.footlights}>
+        {!ready && (
+          <View role="progressbar" aria-label={t('loading')}>
+            <Lamps motion="loop" />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
