@@ -13,6 +13,7 @@ import { useGroupList } from '../../context/groups/hooks';
 import { useServices, useSession } from '../../context/hooks';
 import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { GroupRows } from './GroupRows';
+import { LateScoreNotices } from './LateScoreNotices';
 
 function WaysIn() {
   const { t } = useTranslation('groups');
@@ -102,6 +103,7 @@ export function GroupsScreen() {
   return (
     <Screen testID="groups" header={<Header title={t('title')} />}>
       <SignInAgainNotice />
+      <LateScoreNotices />
       <GroupList />
     </Screen>
   );

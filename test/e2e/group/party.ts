@@ -87,6 +87,35 @@ export async function score(page, nation, value) {
 export async function closeOnPhone(page) {
   await openTab(page, 'People');
   await button(page, 'Close group').click();
-  await button(page.getByRole('dialog'), 'Close group').click();
+  await button(dialog(page), 'Close group').click();
   await expect(roomStatus(page)).toContainText('Closed');
+}
+
+export const dialog = page => page.getByRole('dialog');
+export const reactions = page => page.getByTestId('reaction');
+
+/** Notes every reaction that floats up from now on. The result reads them, as `🔥Anna`. */
+export async function recordReactions(page) {
+  const seen = await page.evaluateHandle(() => {
+    const elements = new Set();
+    const collect = () =>
+      document.querySelectorAll('[data-testid=reaction]').forEach(each => elements.add(each));
+    new MutationObserver(collect).observe(document.body, { childList: true, subtree: true });
+    return elements;
+  });
+  return () => seen.evaluate(elements => [...elements].map(each => each.textContent));
+}
+
+/** Notes an element's height on the page at every frame. The result reads the distinct ones. */
+export async function recordTops(page, selector) {
+  const tops = await page.evaluateHandle(selector => {
+    const seen = new Set();
+    requestAnimationFrame(function sample() {
+      const box = document.querySelector(selector)?.getBoundingClientRect();
+      if (box) seen.add(Math.round(box.top));
+      requestAnimationFrame(sample);
+    });
+    return seen;
+  }, selector);
+  return () => tops.evaluate(seen => [...seen]);
 }

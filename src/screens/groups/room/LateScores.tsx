@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EntryRow } from '../../../components/EntryRow';
-import { Notice } from '../../../components/Notice';
+import { LateNotice } from '../../../components/groups/LateNotice';
 import { ScoreTile } from '../../../components/ScoreTile';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -23,7 +23,6 @@ export function LateScores({ room, group, entries }: RoomProps) {
   if (late.length === 0) return null;
 
   async function keep() {
-    setReviewing(false);
     const scores: Record<string, number> = {};
     for (const { entryId, value } of [...Object.values(room.store.getState().mine), ...late]) {
       if (value === null) delete scores[entryId];
@@ -34,18 +33,14 @@ export function LateScores({ room, group, entries }: RoomProps) {
     toasts.show(t('late.kept'));
   }
 
-  const heading = t('late.title', { count: late.length });
   if (!isReviewing || !isFocused) {
-    const review = { label: t('late.review'), onPress: () => setReviewing(true) };
-    return (
-      <Notice banner tone="offline" icon="clock-alert-outline" message={heading} action={review} />
-    );
+    return <LateNotice banner count={late.length} onReview={() => setReviewing(true)} />;
   }
 
   return (
     <Sheet
       visible
-      title={heading}
+      title={t('late.title', { count: late.length })}
       padded={false}
       onClose={() => setReviewing(false)}
       footer={

@@ -6,7 +6,6 @@ import { Screen } from '../../../components/Screen';
 import { useLineUp } from '../../../context/catalogue/hooks';
 import { usePreference, useServices } from '../../../context/hooks';
 import { SignInAgainNotice } from '../../account/SignInAgainNotice';
-import { GroupScorecard } from '../../results/GroupScorecard';
 import { BoardTab } from './BoardTab';
 import { ClosedNotice } from './ClosedNotice';
 import { FloatingReactions } from './FloatingReactions';
@@ -78,7 +77,7 @@ export function RoomView({ room, group, tab, onTab }: Props) {
       {tab === 'scores' && (
         <ScoresTab {...parts} selected={selected} onSelect={select} onOpenBoard={openBoard} />
       )}
-      {tab === 'board' && (isOpen ? <BoardTab {...parts} /> : <GroupScorecard room={room} />)}
+      {tab === 'board' && <BoardTab {...parts} />}
       {tab === 'people' && <PeopleTab {...parts} onInvite={invite} onClosed={openBoard} />}
       {isOpen && <FloatingReactions room={room} />}
       {isOpen && isInviting && <InviteSheet {...parts} onClose={() => setInviting(false)} />}
