@@ -7,7 +7,8 @@ import { commaSeparated, portSchema, storageSchema } from '../server/settings';
 import { startAppServer } from './appServer';
 import { createDatabaseIfMissing, fillDatabase } from './database';
 import { INBOX_PATH } from './inbox';
-import { startStack, STORES_PATH } from './stack';
+import { startStack } from './stack';
+import { STORES_PATH } from './stores/phoneSettings';
 
 const DEFAULT_PACKS = ['../shared/packs/media'].filter(existsSync);
 

@@ -9,8 +9,8 @@ import { freePort } from './freePort';
 import { addInboxPage } from './inbox';
 import { startMailbox } from './mailbox';
 import { startLocalStores } from './stores';
+import { STORES_PATH } from './stores/phoneSettings';
 
-export const STORES_PATH = '/dev-stores';
 const STOP_GRACE_MS = 200;
 const LOOPBACK = /^(::1|(::ffff:)?127\.0\.0\.1)$/;
 

@@ -7,6 +7,7 @@ import { createAccountDeletion } from './account/deletion';
 import { authFeature } from './auth';
 import { createSessions } from './auth/sessions';
 import { catalogueFeature } from './catalogue';
+import { openCatalogue } from './catalogue/memory';
 import type { Clock } from './clock';
 import { openEventBus } from './cluster/events';
 import { startJobs } from './cluster/jobs';
@@ -82,6 +83,7 @@ export async function buildServer(parts: ServerParts) {
     events,
     jobs,
     translator,
+    catalogue: await openCatalogue(pool, events, log),
     sessions: createSessions(pool, clock),
     limiter: createLimiter(clock, redis),
     accountDeletion: createAccountDeletion(pool, log),

@@ -2,6 +2,7 @@ import type { Redis } from 'ioredis';
 import type { Pool } from 'pg';
 import type { AccountDeletion } from './account/deletion';
 import type { Sessions } from './auth/sessions';
+import type { CatalogueMemory } from './catalogue/memory';
 import type { Clock } from './clock';
 import type { EventBus } from './cluster/events';
 import type { Jobs } from './cluster/jobs';
@@ -23,6 +24,7 @@ export interface ServerContext {
   stores: Stores;
   clock: Clock;
   log: Log;
+  catalogue: CatalogueMemory;
   sessions: Sessions;
   limiter: Limiter;
   events: EventBus;

@@ -1,8 +1,8 @@
+import { APP_ID } from '../../domain/purchases/schemas';
 import { Refusal } from '../../domain/refusals';
 import type { App } from '../http/app';
 import type { Settings } from '../settings';
 
-const APP_ID = 'app.sofajury';
 /** Google's id with the body that certifies ad sellers. It is the same for every publisher. */
 const GOOGLE_CERTIFICATION_ID = 'f08c47fec0942fa0';
 
