@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { coalesce } from '../../../domain/coalesce';
 import { scorecardSchema, type Scorecard } from '../../../domain/scorecards/schemas';
 import { scorecardsApi } from '../../api/scorecards';
 import type { Failure } from '../../types/failure';
@@ -26,65 +27,65 @@ export async function openConfirmed({ accountStorage, request, session }: Base) 
     failure: null,
   }));
   // An answer that was already on its way must not bring a deleted card back.
-  const deletedIds = new Set<string>();
-  const revision = () => progress.store.getState().revision ?? 0;
+  const forgotten = new Set<string>();
 
   async function keep(received: Scorecard[]): Promise<boolean> {
     const held = cards.store.getState();
     const current = received.filter(
-      card => !deletedIds.has(card.id) && card.updatedAt >= (held[card.id]?.updatedAt ?? 0),
+      card => !forgotten.has(card.id) && card.updatedAt >= (held[card.id]?.updatedAt ?? 0),
     );
     return current.length === 0 || cards.put(keyBy(current, 'id'));
   }
 
   async function forget(ids: string[]): Promise<boolean> {
-    ids.forEach(id => deletedIds.add(id));
+    ids.forEach(id => forgotten.add(id));
     return ids.length === 0 || cards.remove(ids);
   }
 
-  let isBehind = false;
-  async function catchUp(): Promise<Failure | null> {
+  // Changes build on the copy that they were asked for, and a change of account empties it.
+  let accountChanges = 0;
+  session.onAccountChange(() => {
+    accountChanges++;
+    refreshState.setState({ hasTried: false, failure: null });
+  });
+
+  const catchUp = coalesce(async () => {
+    const startedFor = accountChanges;
     let failure: Failure | null = null;
-    while (isBehind && session.store.getState().token) {
-      isBehind = false;
-      const since = revision();
+    let hasMore = session.store.getState().token !== null;
+
+    while (hasMore && !failure) {
+      const since = progress.store.getState().revision ?? 0;
       const result = await api.changes(since);
-      failure = result.ok ? null : result.failure;
-      // If the revision moved, a sign-out has emptied the copy that these changes build on.
-      if (!result.ok || since !== revision()) continue;
-
-      const changes = result.value;
-      const account = session.store.getState().token;
-      const stored = await Promise.all([keep(changes.scorecards), forget(changes.deletedIds)]);
-      if (stored.includes(false)) return { code: 'storage' };
-      if (changes.revision !== since && account === session.store.getState().token) {
-        await progress.put({ revision: changes.revision });
+      if (startedFor !== accountChanges) return;
+      if (!result.ok) {
+        failure = result.failure;
+        break;
       }
-      isBehind ||= changes.hasMore;
+      const { scorecards, deletedIds, revision } = result.value;
+      const stored = await Promise.all([keep(scorecards), forget(deletedIds)]);
+      if (startedFor !== accountChanges) return;
+      if (stored.includes(false)) failure = { code: 'storage' };
+      else if (revision !== since) void progress.put({ revision });
+      hasMore = result.value.hasMore;
     }
-    return failure;
-  }
+    refreshState.setState({ hasTried: true, failure });
+  });
 
-  let running: Promise<void> | undefined;
-  /** Fetches what has changed. A call made during a fetch adds one more fetch after it. */
-  function refresh(): Promise<void> {
-    isBehind = true;
-    if (!running && session.store.getState().token) {
-      refreshState.setState({ isRefreshing: true });
-      running = catchUp().then(failure => {
-        running = undefined;
-        refreshState.setState({ isRefreshing: false, hasTried: true, failure });
-      });
-    }
-    return running ?? Promise.resolve();
+  let refreshesWaiting = 0;
+  /** Fetches what has changed. Resolves after a fetch that began after this call. */
+  async function refresh() {
+    if (!session.store.getState().token) return;
+    refreshesWaiting++;
+    refreshState.setState({ isRefreshing: true });
+    await catchUp();
+    refreshState.setState({ isRefreshing: --refreshesWaiting > 0 });
   }
-
-  session.onAccountChange(() => refreshState.setState({ hasTried: false, failure: null }));
 
   return {
     store: cards.store,
     refreshState,
-    isDeleted: (id: string) => deletedIds.has(id),
+    isDeleted: (id: string) => forgotten.has(id),
     keep,
     forget,
     refresh,
