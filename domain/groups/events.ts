@@ -3,6 +3,7 @@ import type { EntryKey } from '../catalogue/schemas';
 import type { RefusalBody } from '../refusals';
 import { EMOJI } from './reactions';
 import {
+  idSchema,
   ownScoreSchema,
   type Group,
   type Member,
@@ -12,15 +13,16 @@ import {
 
 // A socket is in one room at a time, so what the server sends names no group.
 
-export const joinEventSchema = z.object({ groupId: z.uuid() });
-export const scoreEventSchema = ownScoreSchema.extend({ groupId: z.uuid() });
+export const joinEventSchema = z.object({ groupId: idSchema });
+export const scoreEventSchema = ownScoreSchema.extend({ groupId: idSchema });
 export const reactionEventSchema = z.object({
-  groupId: z.uuid(),
+  groupId: idSchema,
   emoji: z.enum(EMOJI),
-  entryId: z.uuid().optional(),
+  entryId: idSchema.optional(),
 });
 
 export type ScoreEvent = z.infer<typeof scoreEventSchema>;
+export type ReactionEvent = z.infer<typeof reactionEventSchema>;
 
 /** A refusal is the answer that has a `code`. */
 export type Ack<T> = (answer: T | RefusalBody) => void;
@@ -38,7 +40,7 @@ export interface ClientEvents {
   join: (event: z.infer<typeof joinEventSchema>, ack: Ack<RoomSnapshot>) => void;
   /** Answered after the commit, with the score that stands: a newer one, if this was stale. */
   score: (event: ScoreEvent, ack: Ack<Omit<OwnScore, 'entryId'>>) => void;
-  reaction: (event: z.infer<typeof reactionEventSchema>, ack?: Ack<null>) => void;
+  reaction: (event: ReactionEvent, ack?: Ack<null>) => void;
   /** Asks a quiet connection for a sign of life. */
   pulse: (ack: () => void) => void;
 }

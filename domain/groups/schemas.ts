@@ -8,19 +8,22 @@ export const MAX_MEMBERS = 50;
 export const MAX_GROUP_TITLE_LENGTH = 40;
 export const IDLE_HOURS_BEFORE_CLOSING = 48;
 
+/** In lower case, as PostgreSQL spells it, so that ids can be compared as text. */
+export const idSchema = z.uuid().toLowerCase();
+
 export const groupTitleSchema = lineSchema(MAX_GROUP_TITLE_LENGTH);
 
 /** A member's number within a group, from 1 and never reused. Others never learn a user's id. */
 export const seatSchema = z.int32().min(1);
 
 export const groupSchema = z.object({
-  id: z.uuid(),
+  id: idSchema,
   code: z.string(),
-  showId: z.uuid(),
+  showId: idSchema,
   title: z.string().nullable(),
   hiddenBoard: z.boolean(),
   locked: z.boolean(),
-  onStageEntryId: z.uuid().nullable(),
+  onStageEntryId: idSchema.nullable(),
   state: z.enum(['open', 'closed']),
   createdAt: z.iso.datetime(),
   closedAt: z.iso.datetime().nullable(),
@@ -42,7 +45,7 @@ export const scoreEditSchema = z.object({
 });
 
 /** The version of one's own score that stands on the server. */
-export const ownScoreSchema = scoreEditSchema.extend({ entryId: z.uuid() });
+export const ownScoreSchema = scoreEditSchema.extend({ entryId: idSchema });
 export type OwnScore = z.infer<typeof ownScoreSchema>;
 
 /** All that one member may know of a group, read at one moment. */
@@ -71,8 +74,8 @@ export const groupListSchema = z.object({ groups: z.array(groupSummarySchema) })
 
 export const newGroupSchema = z.object({
   /** Chosen by the app, so that trying again after a lost reply finds the same group. */
-  id: z.uuid(),
-  showId: z.uuid(),
+  id: idSchema,
+  showId: idSchema,
   displayName: displayNameSchema,
   title: groupTitleSchema.nullable(),
   hiddenBoard: z.boolean(),
@@ -81,12 +84,12 @@ export type NewGroup = z.infer<typeof newGroupSchema>;
 
 export const invitationSchema = z.object({
   title: z.string().nullable(),
-  showId: z.uuid(),
+  showId: idSchema,
   hostName: z.string().nullable(),
   memberCount: z.int(),
   hiddenBoard: z.boolean(),
   /** Set when the caller already has a seat, whatever the group's state. */
-  groupId: z.uuid().nullable(),
+  groupId: idSchema.nullable(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
@@ -94,7 +97,7 @@ export const memberNameSchema = z.object({ displayName: displayNameSchema });
 export const joinRequestSchema = memberNameSchema.extend({ code: groupCodeSchema });
 
 export const groupChangeSchema = z
-  .object({ locked: z.boolean(), onStageEntryId: z.uuid().nullable() })
+  .object({ locked: z.boolean(), onStageEntryId: idSchema.nullable() })
   .partial();
 export type GroupChange = z.infer<typeof groupChangeSchema>;
 

@@ -1,0 +1,50 @@
+import { SECOND_MS } from '../../../domain/time';
+import type { ServerContext } from '../../context';
+import { STATE_COLUMNS, type GroupState } from '../state';
+import type { ChangedScore } from './news';
+import type { Room } from './room';
+import type { Rooms } from './rooms';
+
+const AUDIT_EVERY_MS = 2 * SECOND_MS;
+
+const GROUPS_AHEAD = `
+  SELECT ${STATE_COLUMNS}, to_json(ARRAY(
+      SELECT json_build_object('seat', seat, 'entryId', entry_id, 'value', value,
+                               'updatedAt', updated_at)
+      FROM group_scores s WHERE group_id = g.id AND s.revision > heard.revision::int
+    )) AS scores
+  FROM json_each_text($1) AS heard (id, revision)
+  JOIN groups g ON g.id = heard.id::uuid AND g.revision > heard.revision::int`;
+
+/**
+ * News is lost when a process dies between its commit and its announcement, when Redis drops, and
+ * when an operator's command makes the change. Clients trust an unbroken socket, so each room's
+ * revision is checked against the database here, and what it missed is sent late.
+ */
+export function startAudit({ pool, log }: ServerContext, rooms: Rooms) {
+  let running: Promise<void> | undefined;
+
+  async function audit(open: Room[]) {
+    const byGroup = new Map(open.map(room => [room.groupId, room]));
+    const heard = Object.fromEntries(open.map(room => [room.groupId, room.completeUpTo()]));
+    const { rows } = await pool.query<GroupState & { scores: ChangedScore[] }>({
+      name: 'audit-rooms',
+      text: GROUPS_AHEAD,
+      values: [heard],
+    });
+    for (const { scores, ...state } of rows) byGroup.get(state.group.id)?.catchUp(state, scores);
+  }
+
+  const timer = setInterval(() => {
+    const open = rooms.all();
+    if (open.length === 0) return;
+    running ??= audit(open)
+      .catch((error: unknown) => log.warn({ err: error }, 'could not check the open rooms'))
+      .finally(() => (running = undefined));
+  }, AUDIT_EVERY_MS);
+
+  return async function stop() {
+    clearInterval(timer);
+    await running;
+  };
+}
