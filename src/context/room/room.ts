@@ -16,6 +16,7 @@ import { keepConnected } from './connection';
 import { createReplica } from './replica';
 
 const SAVE_EVERY_MS = 3 * SECOND_MS;
+const ECHO_WITHIN_MS = 4 * SECOND_MS;
 const NO_SEAT: Failure['code'][] = ['removed', 'not_member', 'group_unknown'];
 
 export interface Reaction {
@@ -33,6 +34,7 @@ export function createRoom(base: Base, groupId: string, refreshCatalogue: () => 
   let connection: ReturnType<typeof keepConnected> | undefined;
   let visitors = 0;
   let lastReactionAt = -Infinity;
+  const sinceLastReactionMs = () => Math.abs(base.device.now() - lastReactionAt);
 
   const restored = cache.read().then(snapshot => {
     const { group, failure } = store.getState();
@@ -90,10 +92,11 @@ export function createRoom(base: Base, groupId: string, refreshCatalogue: () => 
 
   function showReactions(rows: ReactionRow[] = []) {
     const { seat: ownSeat, blocked } = store.getState();
+    // One's own reaction was shown at the tap, unless that was on another device.
+    const unwanted = sinceLastReactionMs() < ECHO_WITHIN_MS ? [...blocked, ownSeat] : blocked;
     for (const [seat, emojiIndex] of rows) {
       const emoji = EMOJI[emojiIndex];
-      // One's own reaction was shown at the tap.
-      if (emoji && seat !== ownSeat && !blocked.includes(seat)) reactions.emit({ seat, emoji });
+      if (emoji && !unwanted.includes(seat)) reactions.emit({ seat, emoji });
     }
   }
 
@@ -159,10 +162,9 @@ export function createRoom(base: Base, groupId: string, refreshCatalogue: () => 
     react(emoji: Emoji, entryId?: string): 'sent' | 'too_soon' | 'offline' | 'closed' {
       const { group, seat } = store.getState();
       if (group?.state === 'closed') return 'closed';
-      const now = base.device.now();
-      if (Math.abs(now - lastReactionAt) < REACTION_INTERVAL_MS) return 'too_soon';
+      if (sinceLastReactionMs() < REACTION_INTERVAL_MS) return 'too_soon';
       if (!connection?.link()?.sendReaction({ groupId, emoji, entryId })) return 'offline';
-      lastReactionAt = now;
+      lastReactionAt = base.device.now();
       reactions.emit({ seat, emoji });
       return 'sent';
     },
