@@ -45,6 +45,7 @@ export async function createBase(device: Device) {
 
   woken.subscribe(() => {
     outbox.drain();
+    void session.revokeOldTokens();
     if (isSignedIn()) void session.refreshProfile();
   });
   stopped.subscribe(outbox.stop);
