@@ -1,4 +1,4 @@
-import sum from 'lodash/sum';
+import sum from 'lodash/sum.js';
 import type { Entry, EntryKey } from './catalogue/schemas';
 import { byRunningOrder, isRanked, roundedMean, TOP_SCORE, type Rankable } from './scoring';
 
