@@ -31,6 +31,8 @@ export function createApp(settings: Settings, redis?: Redis, logStream?: LogStre
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30 * SECOND_MS,
+    // Frees the reply of a client that has stopped reading. Longer than Fastify's keep-alive.
+    connectionTimeout: 90 * SECOND_MS,
     frameworkErrors: sendRefusal,
     // Requests that arrive during shutdown are still served; Fastify's own 503 has no code.
     return503OnClosing: false,

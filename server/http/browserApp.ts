@@ -34,7 +34,7 @@ export function serveBrowserApp(app: App, webDir: string | undefined): void {
     });
   }
 
-  app.setNotFoundHandler((request, reply) => {
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, (request, reply) => {
     if (webDir && wantsScreen(request)) return reply.sendFile('index.html');
     throw new Refusal('not_found');
   });

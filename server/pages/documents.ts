@@ -21,7 +21,7 @@ const SECTIONS = {
     'deletion',
     'rights',
   ],
-  contact: ['help', 'abuse', 'corrections'],
+  contact: ['help', 'abuse', 'ads', 'corrections'],
 };
 
 type DocumentName = keyof typeof SECTIONS;
