@@ -1,5 +1,5 @@
-import findLastIndex from 'lodash/findLastIndex';
-import pickBy from 'lodash/pickBy';
+import findLastIndex from 'lodash/findLastIndex.js';
+import pickBy from 'lodash/pickBy.js';
 import { personalRanking, type Rankable } from '../scoring';
 import type { Score, Scorecard } from './schemas';
 

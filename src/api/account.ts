@@ -31,11 +31,13 @@ export function accountApi(request: Backend) {
         answer: signedInSchema,
         anonymous: true,
       }),
-    signOut: () =>
+    revoke: (token: string) =>
       request({
         method: 'DELETE',
         path: '/auth/session',
         answer: noContent,
+        anonymous: true,
+        token,
         timeoutMs: SIGN_OUT_TIMEOUT_MS,
       }),
     profile: () => request({ method: 'GET', path: '/account', answer: profileSchema }),

@@ -19,8 +19,10 @@ export interface Call<T> {
   body?: unknown;
   query?: Record<string, string | number | undefined>;
   timeoutMs?: number;
-  /** Sent with no token, for what does not depend on who asks. */
+  /** Sent without the session's token, for what does not depend on who is signed in. */
   anonymous?: boolean;
+  /** With `anonymous`: a token to send that is no longer the session's. */
+  token?: string;
 }
 
 export interface Credentials {
@@ -58,7 +60,7 @@ export function createBackend(serverUrl: string, credentials: Credentials, clock
   const http = axios.create({ baseURL: serverUrl + API_PREFIX, validateStatus: null });
 
   return async function request<T>(call: Call<T>): Promise<Result<T>> {
-    const token = call.anonymous ? null : credentials.token();
+    const token = call.anonymous ? call.token : credentials.token();
     const userId = credentials.userId();
     const finishReading = clock.startReading();
     const response = await http
@@ -75,11 +77,13 @@ export function createBackend(serverUrl: string, credentials: Credentials, clock
     if (!response) return OFFLINE;
 
     const result = readAnswer(response, call.answer);
+    // A public answer may come from a cache, under an old date.
+    const mayBeCached = call.anonymous && call.method === 'GET';
+    if (result.ok && !mayBeCached) finishReading(String(response.headers.date));
     if (call.anonymous) return result;
     // An answer for an account that has since signed out must not reach the next one.
     if (userId !== credentials.userId()) return { ok: false, failure: { code: 'unauthorized' } };
-    if (result.ok) finishReading(String(response.headers.date));
-    else if (needsSignIn(result.failure) && token === credentials.token()) {
+    if (!result.ok && needsSignIn(result.failure) && token === credentials.token()) {
       credentials.refused(result.failure);
     }
     return result;

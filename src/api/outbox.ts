@@ -44,7 +44,7 @@ export function createOutbox(accountStorage: AccountStorage, canSend: () => bool
 
     async function send(key: string, value: V) {
       inFlight.add(value);
-      const settled = await options.deliver(value, key);
+      const settled = await options.deliver(value, key).catch(() => false);
       inFlight.delete(value);
       if (stopped) return;
       if (settled) {

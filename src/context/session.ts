@@ -1,17 +1,17 @@
-import * as z from 'zod';
+import pick from 'lodash/pick';
+import without from 'lodash/without';
 import { createStore } from 'zustand/vanilla';
-import { profileSchema, type Profile, type ProfileChange } from '../../domain/account/schemas';
+import type { Profile, ProfileChange } from '../../domain/account/schemas';
 import type { Language } from '../../domain/languages';
 import { accountApi } from '../api/account';
 import { createAccountStorage } from '../api/accountStorage';
-import { createBackend } from '../api/backend';
+import { createBackend, needsSignIn } from '../api/backend';
 import type { Clock } from '../api/clock';
 import { createEmitter } from '../api/emitter';
-import { decode, type Storage } from '../api/storage';
+import { openSessionSecret } from '../api/sessionSecret';
+import type { Storage } from '../api/storage';
 import type { Device } from '../types/device';
 import type { Failure, Result } from '../types/failure';
-
-const storedSessionSchema = z.object({ token: z.string().nullable(), profile: profileSchema });
 
 export interface SessionState {
   /** A profile with no token is an account that must sign in again. Its data and queue are kept. */
@@ -32,20 +32,21 @@ interface Parts {
 
 /** Who is signed in, with the two things that follow the account: its calls and its stored data. */
 export async function createSession({ device, storage, clock, onWriteFailure }: Parts) {
-  // A keychain that cannot be read, as after a restore to a new phone, means signing in again.
-  const secret = await device.secret.read().catch(() => null);
-  const stored = decode(secret, storedSessionSchema);
-  const store = createStore<SessionState>(() => ({ ...SIGNED_OUT, ...stored }));
-  const accountStorage = createAccountStorage(storage, stored?.profile.userId ?? null);
+  const secret = await openSessionSecret(device.secret, onWriteFailure);
+  const store = createStore<SessionState>(() => ({
+    ...pick(secret.get(), 'token', 'profile'),
+    refusal: null,
+  }));
+  const token = () => store.getState().token;
+  const userId = () => store.getState().profile?.userId;
+  const accountStorage = createAccountStorage(storage, userId() ?? null);
   const accountChanged = createEmitter();
+  const request = createBackend(device.serverUrl, { token, userId, refused }, clock);
+  const api = accountApi(request);
 
-  async function keep(state: Partial<SessionState>) {
+  function keep(state: Partial<SessionState>) {
     store.setState(state);
-    const { token, profile } = store.getState();
-    const written = profile
-      ? device.secret.write(JSON.stringify({ token, profile }))
-      : device.secret.clear();
-    await written.catch(onWriteFailure);
+    return secret.set(pick(store.getState(), 'token', 'profile'));
   }
 
   async function changeAccount(next: SessionState, erase: ('cache' | 'outbox')[] = ['cache']) {
@@ -55,21 +56,73 @@ export async function createSession({ device, storage, clock, onWriteFailure }: 
   }
 
   function refused(refusal: Failure) {
-    if (store.getState().token) void keep({ token: null, refusal });
+    if (token()) void keep({ token: null, refusal });
   }
 
-  const token = () => store.getState().token;
-  const userId = () => store.getState().profile?.userId;
-  const request = createBackend(device.serverUrl, { token, userId, refused }, clock);
-  const api = accountApi(request);
+  async function revokeOldTokens() {
+    for (const old of secret.get().unrevoked) {
+      const result = await api.revoke(old);
+      if (!result.ok && !needsSignIn(result.failure)) return;
+      await secret.set({ unrevoked: without(secret.get().unrevoked, old) });
+    }
+  }
 
-  let profileCalls = 0;
-  async function keepProfile(call: Promise<Result<Profile>>) {
-    const thisCall = (profileCalls += 1);
-    const result = await call;
-    // A slow answer must not undo a later one.
-    if (result.ok && thisCall === profileCalls) await keep({ profile: result.value });
+  let fetchesStarted = 0;
+  let newestFetchKept = 0;
+  let changesKept = 0;
+
+  /** A slow answer must undo neither a later one nor a change made while it was on its way. */
+  async function refreshProfile(): Promise<Result<Profile>> {
+    const thisFetch = ++fetchesStarted;
+    const changesBefore = changesKept;
+    const result = await api.profile();
+    if (!result.ok || thisFetch < newestFetchKept) return result;
+    if (changesKept !== changesBefore) return refreshProfile();
+    newestFetchKept = thisFetch;
+    await keep({ profile: result.value });
     return result;
+  }
+
+  async function changeProfile(change: ProfileChange) {
+    const result = await api.changeProfile(change);
+    const { profile } = store.getState();
+    if (result.ok && profile) {
+      changesKept++;
+      await keep({ profile: { ...profile, ...pick(result.value, Object.keys(change)) } });
+    }
+    return result;
+  }
+
+  async function verifyCode(email: string, code: string, language: Language) {
+    const result = await api.verifyCode(email, code, language);
+    if (!result.ok) return result;
+    // Stored first: killed in between, the app would open signed out with its scorecards moved away.
+    await secret.set(result.value);
+    await changeAccount({ ...result.value, refusal: null });
+    return result;
+  }
+
+  /** Works offline too. Unsent edits stay, unseen, until this account signs in again. */
+  async function signOut() {
+    const ending = token();
+    if (ending) void secret.set({ unrevoked: [...secret.get().unrevoked, ending] });
+    await changeAccount(SIGNED_OUT);
+    await revokeOldTokens();
+  }
+
+  let perhapsDeletedId: string | undefined;
+
+  async function deleteAccount(): Promise<Result> {
+    const deletingId = userId();
+    const result = await api.deleteAccount();
+    if (!result.ok) {
+      const { code } = result.failure;
+      if (code === 'offline') perhapsDeletedId = deletingId;
+      // After a lost reply, the next try finds the session gone with the account.
+      if (code !== 'unauthorized' || !deletingId || perhapsDeletedId !== userId()) return result;
+    }
+    await changeAccount(SIGNED_OUT, ['cache', 'outbox']);
+    return { ok: true, value: undefined };
   }
 
   const session = {
@@ -77,26 +130,12 @@ export async function createSession({ device, storage, clock, onWriteFailure }: 
     refused,
     onAccountChange: accountChanged.subscribe,
     requestCode: api.requestCode,
-    refreshProfile: () => keepProfile(api.profile()),
-    changeProfile: (change: ProfileChange) => keepProfile(api.changeProfile(change)),
-
-    async verifyCode(email: string, code: string, language: Language) {
-      const result = await api.verifyCode(email, code, language);
-      if (result.ok) await changeAccount({ ...result.value, refusal: null });
-      return result;
-    },
-
-    /** Works offline too. Unsent edits stay, unseen, until this account signs in again. */
-    async signOut() {
-      if (token()) await api.signOut();
-      await changeAccount(SIGNED_OUT);
-    },
-
-    async deleteAccount() {
-      const result = await api.deleteAccount();
-      if (result.ok) await changeAccount(SIGNED_OUT, ['cache', 'outbox']);
-      return result;
-    },
+    verifyCode,
+    refreshProfile,
+    changeProfile,
+    signOut,
+    revokeOldTokens,
+    deleteAccount,
   };
 
   return { session, request, accountStorage };
