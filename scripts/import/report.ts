@@ -19,10 +19,14 @@ function describeRow(row: CatalogueRow): string {
   return `${songKey(row)} ${show}, "${row.song}" by ${row.artistName}`;
 }
 
+function describeValue(value: unknown): string {
+  if (value === null) return 'blank';
+  return typeof value === 'object' ? `(${Object.values(value).join(', ')})` : JSON.stringify(value);
+}
+
 function describeChange({ field, before, after }: FieldChange): string {
   if (field === 'artistId') return 'moved to another artist';
-  const describe = (value: unknown) => (value === null ? 'blank' : JSON.stringify(value));
-  return `${lowerCase(field)} ${describe(before)} → ${describe(after)}`;
+  return `${lowerCase(field)} ${describeValue(before)} → ${describeValue(after)}`;
 }
 
 function describeTable({ table, added, changed, removed }: TableDifference): string[] {

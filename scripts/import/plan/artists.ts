@@ -1,23 +1,22 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import type { EntryRow } from '../../../domain/catalogue/schemas';
-import { fold } from '../../../domain/text';
 import { describePlace, type Problems } from '../problems';
-import { squash } from '../read/cells';
 import type { Pack, PackRow } from '../read/format';
+import { plainWords, withoutBrackets } from '../songs';
 import { cellOr, type Draft } from './draft';
 import { entryIdOf } from './record';
 
 /** The billing that matches the key, as "Sandra Reemer" also sang as "Xandra"; else the latest. */
 function nameOf(key: string | null, entries: EntryRow[]): string {
-  const title = key?.replace(/ \(.*\)$/, '');
+  const title = key && withoutBrackets(key);
   const billings = sortBy(entries, 'id').map(entry => entry.artistName);
   return billings.find(name => name === title) ?? billings.at(-1) ?? '';
 }
 
 /** The stored artist who only gained a key, or an accent in their name, and so has a new id. */
 function formerSelf(entries: EntryRow[], stored: Draft, isInUse: (artistId: string) => boolean) {
-  const spelling = (entry: EntryRow) => squash(fold(entry.artistName));
+  const spelling = (entry: EntryRow) => plainWords(entry.artistName);
   for (const entry of entries) {
     const before = stored.entries.get(entry.id);
     if (before && !isInUse(before.artistId) && spelling(before) === spelling(entry)) {

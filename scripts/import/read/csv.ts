@@ -3,6 +3,9 @@ import { tidyLine } from '../../../domain/text';
 
 export const DELIMITERS = [',', ';', '\t'] as const;
 
+/** The apostrophe that keeps a spreadsheet from reading text, such as `-2cZ`, as a formula. */
+const FORMULA_GUARD = /^'(?=[=+\-@])/;
+
 export interface CsvRecord {
   /** Where the record begins. A quoted cell may run over several lines. */
   line: number;
@@ -26,7 +29,7 @@ export function parseCsv(text: string, delimiter: string, maxRecords?: number): 
     delimiter,
     newline: '\n',
     step({ data, errors, meta }, parser) {
-      const cells = data.map(tidyLine);
+      const cells = data.map(cell => tidyLine(cell).replace(FORMULA_GUARD, ''));
       if (cells.some(Boolean)) records.push({ line, cells, hasBadQuotes: errors.length > 0 });
       if (records.length === maxRecords) parser.abort();
       line += source.slice(offset, meta.cursor).split('\n').length - 1;
@@ -34,4 +37,10 @@ export function parseCsv(text: string, delimiter: string, maxRecords?: number): 
     },
   });
   return records;
+}
+
+/** For a spreadsheet: no cell runs as a formula, and the byte-order mark tells Excel it is UTF-8. */
+export function csvFile(header: string[], rows: unknown[][]): string {
+  const lines = Papa.unparse([header, ...rows], { escapeFormulae: true, newline: '\n' });
+  return `${Papa.BYTE_ORDER_MARK}${lines}\n`;
 }
