@@ -38,7 +38,7 @@ export const ScorePad = memo(function ScorePad(props: Props) {
   const [twelvesGiven, setTwelvesGiven] = useState(0);
 
   function pick(score: number) {
-    if (score === value) return;
+    if (disabled || score === value) return;
     onScore(score);
     onHaptic?.();
     if (score === TOP_SCORE) setTwelvesGiven(count => count + 1);
