@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Artist, Contest, Entry, Nation } from '../catalogue/schemas';
 import { findMatches, parseQuery, wordsOfEach, type Matches } from './matching';
-import { furthestEntries } from './songs';
+import { songsOf } from './songs';
 
 export const MAX_QUERY_LENGTH = 120;
 
@@ -19,7 +19,7 @@ function wordBook(texts: string[]) {
 }
 
 function searchableRows(catalogue: Catalogue) {
-  const songs = furthestEntries(catalogue.entries).reverse();
+  const songs = catalogue.contests.flatMap(({ year }) => songsOf(catalogue, year));
   const namesOf = (nation: Nation) => [...new Set(Object.values(nation.names))];
   const wordsOf = wordBook([
     ...catalogue.nations.flatMap(namesOf),
@@ -71,8 +71,8 @@ export function createSearch(catalogue: Catalogue): (typed: string) => ResultGro
     const query = parseQuery(typed.slice(0, MAX_QUERY_LENGTH));
     const groups: ResultGroup[] = [
       { kind: 'nations', ...findMatches(rows.nations, query) },
-      { kind: 'contests', ...findMatches(rows.contests, query) },
       { kind: 'entries', ...findMatches(rows.entries, query) },
+      { kind: 'contests', ...findMatches(rows.contests, query) },
       { kind: 'artists', ...findMatches(rows.artists, query) },
     ];
     return groups.filter(group => group.items.length > 0).sort((a, b) => b.score - a.score);

@@ -24,6 +24,15 @@ export function furthestEntries(entries: readonly Entry[]): Entry[] {
   return [...bySong.values()];
 }
 
+/** A contest's songs from the winner down, ending with those that stayed in a semi-final. */
+export function songsOf(catalogue: Catalogue, year: number): Entry[] {
+  const worstFirst = catalogue
+    .showsOf(year)
+    .flatMap(show => scoreboard(catalogue.entriesOfShow(show.id)).reverse());
+  const furthest = new Set(furthestEntries(worstFirst));
+  return worstFirst.filter(entry => furthest.has(entry)).reverse();
+}
+
 /** The show that a contest's page opens on: the last one that has a line-up. */
 export function latestShow(catalogue: Catalogue, year: number): Show | undefined {
   const shows = catalogue.showsOf(year);

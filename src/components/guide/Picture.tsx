@@ -14,6 +14,8 @@ export interface PictureProps {
   subject: string;
   nationCode: string;
   artworkLabel: string;
+  /** For people, whose heads a wide crop would cut off. A blurred copy fills the frame. */
+  uncropped?: boolean;
 }
 
 interface Props extends PictureProps {
@@ -23,7 +25,7 @@ interface Props extends PictureProps {
 
 /** A photo with its credit. Artwork shows until it has loaded, and whenever it cannot. */
 export function Picture(props: Props) {
-  const { photo, subject, nationCode, artworkLabel, serverUrl, onOpenSource } = props;
+  const { photo, subject, nationCode, artworkLabel, uncropped, serverUrl, onOpenSource } = props;
   const { t } = useTranslation('guide');
   const height = Math.min(Math.round(useWindowDimensions().height * 0.23), MAX_HEIGHT);
   const [failedUrl, setFailedUrl] = useState<string>();
@@ -31,15 +33,20 @@ export function Picture(props: Props) {
 
   const artwork = <Artwork nationCode={nationCode} label={artworkLabel} height={height} />;
   if (!photo || photo.url === failedUrl) return artwork;
+  const source = { uri: serverUrl + photo.url };
 
   return (
     <View>
       <View style={[styles.frame, { height }]}>
         {photo.url !== loadedUrl && artwork}
+        {uncropped && (
+          <Image aria-hidden source={source} blurRadius={24} style={StyleSheet.absoluteFill} />
+        )}
         <Image
           accessible
           aria-label={t('photo.label', { subject })}
-          source={{ uri: serverUrl + photo.url }}
+          source={source}
+          resizeMode={uncropped ? 'contain' : 'cover'}
           onLoad={() => setLoadedUrl(photo.url)}
           onError={() => setFailedUrl(photo.url)}
           style={StyleSheet.absoluteFill}

@@ -9,6 +9,7 @@ import { Text } from '../Text';
 import { colors, fonts, space } from '../theme';
 
 const HEIGHT = 190;
+const USUAL_FINALISTS = 26;
 
 const theme = {
   background: colors.panel,
@@ -23,6 +24,7 @@ const theme = {
 export function PlaceChart({ places }: { places: PlaceInYear[] }) {
   const { t } = useTranslation('guide');
   const [width, setWidth] = useState(0);
+  const lastPlace = Math.max(USUAL_FINALISTS, ...places.map(({ place }) => place ?? 1));
   // The chart puts the greatest value on top, so it plots how far each place is below first.
   const data = places.map(({ year, place }) => ({
     year: String(year),
@@ -48,7 +50,7 @@ export function PlaceChart({ places }: { places: PlaceInYear[] }) {
             width={width}
             height={HEIGHT}
             theme={theme}
-            yDomain={[-25, 0]}
+            yDomain={[1 - lastPlace, 0]}
             formatYLabel={depth => String(Math.round(1 - depth))}
             labelStrategy="skip"
             labelMinGap={20}

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.m,
     marginHorizontal: space.m,
-    marginVertical: space.xs,
+    marginTop: space.s,
     padding: space.m,
     backgroundColor: colors.mine,
     borderRadius: radius.l,

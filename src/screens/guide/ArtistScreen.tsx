@@ -35,6 +35,7 @@ export function ArtistScreen({ route }: ScreenProps<'Artist'>) {
         subject={artist.name}
         nationCode={nations[0] ?? ''}
         artworkLabel={initials(artist.name)}
+        uncropped
       />
       <Marquee title={artist.name} subtitle={names && t('artist.billedAs', { names })} />
       <Section title={t('entries')}>

@@ -45,21 +45,21 @@ export function ContestScreen({ route }: ScreenProps<'Contest'>) {
       subtitle={show && `${labels.show(show)} · ${format.date(show.date)}`}
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
     >
-      <View style={styles.shows}>
-        {show && shows.length > 1 && (
+      {show && shows.length > 1 && (
+        <View style={styles.shows}>
           <Chips
             label={t('contest.shows')}
             options={shows.map(each => ({ value: each.id, label: labels.show(each) }))}
             value={show.id}
             onChange={setShowId}
           />
-        )}
-      </View>
+        </View>
+      )}
       {entries.length > 0 ? lists[tab] : <NoLineUp />}
     </ContestPage>
   );
 }
 
 const styles = StyleSheet.create({
-  shows: { paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: space.xs },
+  shows: { paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: space.s },
 });

@@ -4,7 +4,6 @@ import { Badge } from '../../components/Badge';
 import { Figures } from '../../components/guide/Figures';
 import { Marquee } from '../../components/guide/Marquee';
 import { Header } from '../../components/Header';
-import { initials } from '../../components/initials';
 import { Screen } from '../../components/Screen';
 import type { ColorName } from '../../components/theme';
 import { useFormat } from '../../components/useFormat';
@@ -48,7 +47,8 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>) {
         photo={catalogue.artist(entry.artistId)?.photo}
         subject={entry.artistName}
         nationCode={entry.nationCode}
-        artworkLabel={initials(entry.artistName)}
+        artworkLabel={String(entry.year)}
+        uncropped
       />
       <Marquee
         title={entry.song}

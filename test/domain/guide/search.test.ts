@@ -67,6 +67,12 @@ describe('search', () => {
     expect(found('carola sweden', 'entries').map(entry => entry.year)).toEqual([2006, 1991, 1983]);
   });
 
+  it("lists a year's songs from the winner down", () => {
+    const nations = found('2024', 'entries').map(entry => entry.nationCode);
+    expect(nations.slice(0, 3)).toEqual(['CH', 'HR', 'UA']);
+    expect(nations).toHaveLength(37);
+  });
+
   it('lists a song once, with its result in the final', () => {
     expect(found('loreen euphoria', 'entries')).toMatchObject([{ place: 1, points: 372 }]);
   });

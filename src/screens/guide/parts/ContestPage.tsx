@@ -60,15 +60,13 @@ export function ContestPage({ contest, subtitle, facts, tabs, children }: Props)
             {facts}
           </Panel>
           {contest.cancelled && <Notice icon="calendar-remove" message={t('contest.cancelled')} />}
+          <Button
+            label={t('contest.score')}
+            onPress={() => navigation.navigate('NewScorecard', { year })}
+          />
         </>
       }
       tabs={tabs}
-      footer={
-        <Button
-          label={t('contest.score')}
-          onPress={() => navigation.navigate('NewScorecard', { year })}
-        />
-      }
     >
       {children}
     </DetailPage>

@@ -11,13 +11,12 @@ interface Props {
   /** Scrolls away, while the tabs under it stay in view. */
   intro: ReactNode;
   tabs?: ReactNode;
-  footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function DetailPage({ intro, tabs, footer, children, ...header }: Props) {
+export function DetailPage({ intro, tabs, children, ...header }: Props) {
   return (
-    <Screen variant="fixed" header={<Header {...header} />} footer={footer}>
+    <Screen variant="fixed" header={<Header {...header} />}>
       <ScrollView stickyHeaderIndices={[1]}>
         <View style={styles.intro}>{intro}</View>
         <View>{tabs}</View>

@@ -19,7 +19,7 @@ export const NationRow = memo(function NationRow({ code }: { code: string }) {
   return (
     <ListRow
       ruled
-      leading={<Flag code={code} width={45} />}
+      leading={<Flag code={code} width={42} />}
       title={labels.nation(code)}
       subtitle={t('nation.participationCount', { count: participations })}
       trailing={
