@@ -68,7 +68,7 @@ async function saveState(db: Queryable, purchase: VerifiedPurchase) {
        purchased_at = coalesce($5, known.purchased_at),
        revoked_at = $6,
        stated_at = $7,
-       acknowledge_at = CASE WHEN $8 IS NOT NULL THEN coalesce(known.acknowledge_at, $8) END`,
+       acknowledge_at = CASE WHEN $8 IS NOT NULL THEN known.acknowledge_at END`,
     [store, key, transactionId, isTest, purchasedAt, revokedAt, statedAt, acknowledgeAt],
   );
 }
