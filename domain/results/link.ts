@@ -1,0 +1,3 @@
+export function buildResultUrl(origin: string, token: string): string {
+  return `${origin}/results/${token}`;
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Flag } from '../../../components/Flag';
+import { Text } from '../../../components/Text';
+import { colors, radius, space, type ColorName } from '../../../components/theme';
+import { useFormat } from '../../../components/useFormat';
+import type { ResultRow } from '../../../types/results';
+import { useResultFormat } from '../useResultFormat';
+
+export function RankingRow({ row }: { row: ResultRow }) {
+  const { entry, place, mean, voters, twelves, tieBreak } = row;
+  const { t } = useTranslation('results');
+  const format = useFormat();
+  const { formatRowLabel } = useResultFormat();
+  const isWinner = place === 1;
+  const getColor = (color: ColorName) => (isWinner ? 'ground' : color);
+  const counts = `${t('voters', { count: voters })} · ${t('twelves', { count: twelves })}`;
+  const tieText =
+    tieBreak && t(`tie.${tieBreak.reason}`, { nation: tieBreak.nextEntry.nationName });
+
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={[formatRowLabel(row), counts, tieText].filter(Boolean).join('. ')}
+      testID="result-row"
+      style={[styles.row, isWinner ? styles.winner : styles.border]}
+    >
+      <Text
+        variant={isWinner ? 'title' : 'figureSmall'}
+        color={getColor('quiet')}
+        align="right"
+        style={!isWinner && styles.place}
+      >
+        {place}
+      </Text>
+      <Flag code={entry.nationCode} width={isWinner ? 54 : undefined} />
+      <View style={styles.label}>
+        <Text variant={isWinner ? 'lead' : 'strong'} color={getColor('text')}>
+          {entry.nationName}
+        </Text>
+        <Text variant="small" color={getColor('quiet')} numberOfLines={isWinner ? 2 : 1}>
+          {`${entry.song} · ${entry.artistName}`}
+        </Text>
+        <Text variant="small" color={getColor('quiet')}>
+          {counts}
+        </Text>
+        {tieText ? (
+          <Text variant="small" color={getColor('room')}>
+            {tieText}
+          </Text>
+        ) : null}
+      </View>
+      <Text variant={isWinner ? 'headline' : 'title'} color={getColor('room')}>
+        {format.mean(mean)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+  },
+  border: { borderBottomColor: colors.panel, borderBottomWidth: 1 },
+  winner: {
+    marginHorizontal: space.m,
+    marginVertical: space.xs,
+    paddingVertical: space.l,
+    backgroundColor: colors.room,
+    borderRadius: radius.l,
+  },
+  place: { minWidth: 27 },
+  label: { flex: 1 },
+});
