@@ -2,4 +2,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the preset leaves alone. The worklets plugin must come last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // Metro compiles `import()` itself; Jest runs CommonJS and does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
