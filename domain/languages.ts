@@ -13,3 +13,11 @@ export function pickLanguage(tags: readonly string[]): Language {
   }
   return 'en';
 }
+
+/**
+ * The BCP 47 tag whose plural rules and number format `language` follows. The translation is
+ * European Portuguese, and CLDR's plain `pt` is Brazilian, where 0 takes the singular.
+ */
+export function getLocaleTag(language: Language): string {
+  return language === 'pt' ? 'pt-PT' : language;
+}

@@ -1,13 +1,22 @@
 import type { ResourceLanguage } from 'i18next';
 import type { Language } from '../../domain/languages';
-import { messages as english } from './en';
+import * as english from './en';
 
-/** Loaded on demand, so that a browser fetches only the language it shows. */
-const translations: Partial<Record<Language, () => Promise<{ messages: ResourceLanguage }>>> = {
+/**
+ * A browser fetches a translation when it is first imported. Metro's release bundle holds them all
+ * and evaluates one on demand. English is the fallback, so it is always loaded.
+ */
+const importers: Record<Language, () => Promise<{ messages: ResourceLanguage }>> = {
+  en: () => Promise.resolve(english),
+  fr: () => import('./fr'),
   de: () => import('./de'),
+  es: () => import('./es'),
+  it: () => import('./it'),
+  pt: () => import('./pt'),
   pl: () => import('./pl'),
+  nl: () => import('./nl'),
 };
 
 export async function loadLocale(language: Language): Promise<ResourceLanguage> {
-  return (await translations[language]?.())?.messages ?? english;
+  return (await importers[language]()).messages;
 }

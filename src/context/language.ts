@@ -1,25 +1,34 @@
 import * as z from 'zod';
 import { loadLocale } from '../../assets/locales';
-import { languageSchema, pickLanguage, type Language } from '../../domain/languages';
+import { getLocaleTag, languageSchema, pickLanguage, type Language } from '../../domain/languages';
 import { isPassing } from '../api/backend';
 import type { Base } from './base';
 
 /** The app's language: the device's, until the user chooses one for the device and the profile. */
-export async function createLanguage({ device, i18n, preferences, session, outbox, toasts }: Base) {
-  const wanted = () => preferences.store.getState().language ?? pickLanguage(device.languages());
+export async function createLanguage(base: Base) {
+  const { device, i18n, preferences, session, outbox, toasts } = base;
 
-  /** A browser fetches a language's text on first use. If it cannot, the present language stays. */
-  async function show(language: Language): Promise<boolean> {
+  const getPreferredLanguage = () =>
+    preferences.store.getState().language ?? pickLanguage(device.languages());
+  const isActive = (language: Language) => i18n.language === getLocaleTag(language);
+
+  /** Resolves to false, and keeps the active language, if a browser cannot fetch the messages. */
+  async function applyPreferredLanguage(): Promise<boolean> {
+    const language = getPreferredLanguage();
+    if (isActive(language)) return true;
+
     const messages = await loadLocale(language).catch(() => null);
     if (!messages) return false;
+    const localeTag = getLocaleTag(language);
     for (const [namespace, bundle] of Object.entries(messages)) {
-      i18n.addResourceBundle(language, namespace, bundle);
+      i18n.addResourceBundle(localeTag, namespace, bundle);
     }
-    await i18n.changeLanguage(language);
+    // The user may have chosen another language while this one was loading.
+    if (language === getPreferredLanguage()) await i18n.changeLanguage(localeTag);
     return true;
   }
 
-  const unsent = await outbox.openLane({
+  const pendingProfileChanges = await outbox.openLane({
     name: 'profile',
     schema: z.object({ language: languageSchema }),
     async deliver(change) {
@@ -28,21 +37,27 @@ export async function createLanguage({ device, i18n, preferences, session, outbo
     },
   });
 
-  // Signing in on a device where nothing was chosen brings the account's language along.
-  session.store.subscribe(({ profile }, before) => {
-    if (!profile || before.profile || preferences.store.getState().language) return;
-    if (profile.language === wanted()) return;
+  // A device with no stored choice adopts the profile's language at sign-in.
+  session.store.subscribe(({ profile }, previousState) => {
+    if (!profile || previousState.profile || preferences.store.getState().language) return;
+    if (isActive(profile.language)) return;
     preferences.set({ language: profile.language });
-    void show(profile.language);
+    void applyPreferredLanguage();
   });
 
-  await show(wanted());
+  // Retries a failed load, and follows a system language that changed while the app was running.
+  base.onWake(() => void applyPreferredLanguage());
+
+  await applyPreferredLanguage();
 
   return {
     async choose(language: Language) {
-      if (!(await show(language))) return toasts.showFailure({ code: 'offline' });
       preferences.set({ language });
-      await unsent.put({ language: { language } });
+      const [isApplied] = await Promise.all([
+        applyPreferredLanguage(),
+        pendingProfileChanges.put({ language: { language } }),
+      ]);
+      if (!isApplied) toasts.showFailure({ code: 'offline' });
     },
   };
 }
