@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+import { signInDirectly } from '../../../dev/directLogin';
 import { ownNetwork } from '../../../dev/login';
 import { entryId, showId } from '../../../domain/catalogue/ids';
-import { findOrCreateProfile } from '../../../server/account/profiles';
-import { startSession } from '../../../server/auth/sessions';
 import { startTestServer, uniqueEmail, type TestServer } from '../../support/server';
 import { createApiClient } from '../../support/serverClient';
 
@@ -25,8 +24,7 @@ export function useServer(started: (server: TestServer) => void) {
 
 /** An account with a session, or another device of one. Mail would be slow for a room of fifty. */
 export async function person(server: TestServer, email = uniqueEmail()) {
-  const { userId } = await findOrCreateProfile(server.pool, email, 'en', server.clock.now());
-  const token = await startSession(server.pool, userId, server.clock.now());
+  const { userId, token } = await signInDirectly(server.pool, email, server.clock.now());
   return { ...createApiClient(server.url, token), token, email, userId };
 }
 
