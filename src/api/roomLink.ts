@@ -11,6 +11,8 @@ const DOUBT_AFTER_MS = 3.25 * SECOND_MS;
 const LOST_AFTER_MS = 8 * SECOND_MS;
 const SCORE_ACK_MS = 1.25 * SECOND_MS;
 
+type ScoreResponse = Omit<OwnScore, 'entryId'> | RefusalBody;
+
 export interface LinkListeners {
   events: ServerEvents;
   joined(snapshot: RoomSnapshot): void;
@@ -24,11 +26,14 @@ export interface LinkListeners {
 export function openRoomLink(socket: RoomSocket, groupId: string, listeners: LinkListeners) {
   let state: 'joining' | 'live' | 'doubted' | 'closed' = 'joining';
   let silenceTimers: ReturnType<typeof setTimeout>[] = [];
+  const pendingScoreResolvers = new Set<(response: ScoreResponse | null) => void>();
 
   function close() {
     state = 'closed';
     silenceTimers.forEach(timer => clearTimeout(timer));
     socket.close();
+    // Timers are suspended on a locked phone, so the HTTP fallback cannot wait for SCORE_ACK_MS.
+    pendingScoreResolvers.forEach(resolveScore => resolveScore(null));
   }
 
   function lose(refusal?: RefusalBody) {
@@ -79,15 +84,20 @@ export function openRoomLink(socket: RoomSocket, groupId: string, listeners: Lin
     close,
     isLive: () => state === 'live',
 
-    /** Resolves null when the socket gives no prompt answer, so that HTTP can be tried. */
-    sendScore(score: ScoreEvent): Promise<Omit<OwnScore, 'entryId'> | RefusalBody | null> {
+    /** Resolves null if the acknowledgement times out or the link closes, so that HTTP is tried. */
+    sendScore(score: ScoreEvent): Promise<ScoreResponse | null> {
       if (state !== 'live') return Promise.resolve(null);
       return new Promise(resolve => {
-        const timer = setTimeout(() => resolve(null), SCORE_ACK_MS);
-        socket.emit('score', score, answer => {
+        const timer = setTimeout(() => resolveScore(null), SCORE_ACK_MS);
+        function resolveScore(response: ScoreResponse | null) {
           clearTimeout(timer);
+          pendingScoreResolvers.delete(resolveScore);
+          resolve(response);
+        }
+        pendingScoreResolvers.add(resolveScore);
+        socket.emit('score', score, response => {
           heard();
-          resolve(answer);
+          resolveScore(response);
         });
       });
     },
