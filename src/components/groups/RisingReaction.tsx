@@ -5,7 +5,7 @@ import { Text } from '../Text';
 import { colors, radius } from '../theme';
 
 export const RISE_MS = 2200;
-export const REACTION_WIDTH = 104;
+export const REACTION_WIDTH = 88;
 
 interface Props {
   emoji: string;
@@ -13,12 +13,13 @@ interface Props {
   isOwn: boolean;
   /** How far across its parent it rises, from 0 to 1. */
   lane: number;
+  delayMs: number;
   scale: number;
 }
 
 /** One emoji with its sender's name. With reduced motion it fades where it stands. */
 export const RisingReaction = memo(function RisingReaction(props: Props) {
-  const { emoji, name, isOwn, lane, scale } = props;
+  const { emoji, name, isOwn, lane, delayMs, scale } = props;
   const reducedMotion = useReducedMotion();
   return (
     <Animated.View
@@ -26,7 +27,7 @@ export const RisingReaction = memo(function RisingReaction(props: Props) {
       style={[
         styles.track,
         { left: `${lane * 100}%`, width: REACTION_WIDTH * scale },
-        { ...timing, animationName: reducedMotion ? fade : rise },
+        { ...timing, animationDelay: delayMs, animationName: reducedMotion ? fade : rise },
       ]}
     >
       <Text allowFontScaling={false} style={{ fontSize: 36 * scale, lineHeight: 46 * scale }}>
