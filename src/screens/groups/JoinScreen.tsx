@@ -11,7 +11,8 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
       <JoinSteps
         key={code}
         linkedCode={code}
-        onSeated={groupId => navigation.replace('Room', { groupId })}
+        // popTo reuses a room that is already on the stack, as when its link is opened again.
+        onSeated={groupId => navigation.popTo('Room', { groupId })}
       />
     </SignInGate>
   );

@@ -30,10 +30,6 @@ export function FreeLimitChoice({ openGroupId, onLifted, onCancel }: Props) {
     if (isBackUnlocked) carryOn();
   }, [isBackUnlocked]);
 
-  if (step === 'close' && group) {
-    return <CloseGroupDialog room={room} group={group} onClosed={onLifted} onCancel={onCancel} />;
-  }
-
   return (
     <Dialog
       visible={step !== 'store'}
@@ -66,6 +62,11 @@ export function FreeLimitChoice({ openGroupId, onLifted, onCancel }: Props) {
           <Button label={t('common:cancel')} variant="quiet" compact onPress={onCancel} />
         </>
       }
-    />
+    >
+      {/* Nested in the dialog, because iOS presents a second modal only from inside the first. */}
+      {step === 'close' && group && (
+        <CloseGroupDialog room={room} group={group} onClosed={onLifted} onCancel={onCancel} />
+      )}
+    </Dialog>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Invitation } from '../../../../domain/groups/schemas';
@@ -45,6 +46,15 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
   );
 }
 
+/** Makes Android's back button and the iOS back swipe call `onBack`, like the header's arrow. */
+function useSystemBack(onBack: (() => void) | undefined) {
+  const navigation = useNavigation();
+  usePreventRemove(onBack !== undefined, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') onBack?.();
+    else navigation.dispatch(action);
+  });
+}
+
 interface Props {
   code: string;
   invitation: Invitation;
@@ -57,6 +67,7 @@ export function NameStep({ code, invitation, onBack, onSeated }: Props) {
   const { groups } = useServices();
   const attempt = useAttempt();
   const draft = useNameDraft(attempt.reset);
+  useSystemBack(onBack);
 
   function join() {
     const name = draft.check();

@@ -47,6 +47,32 @@ function Status({ room, group, entries }: RoomProps) {
   );
 }
 
+/** Shows the join code. It is highlighted until a second member has joined. */
+function InviteButton({ room, group, onPress }: RoomProps & { onPress: () => void }) {
+  const { t } = useTranslation('groups');
+  const isOnlyMember = useRoomState(room, state => state.members.length === 1);
+  const isHighlighted = isOnlyMember && !group.locked;
+
+  return (
+    <Touchable
+      testID="room-code"
+      // Spelled out, so that a screen reader does not pronounce the code as a word.
+      aria-label={t('invite.open', { code: [...group.code].join(' ') })}
+      onPress={onPress}
+      style={[styles.code, isHighlighted && styles.highlightedCode]}
+    >
+      {group.locked && <Icon name="lock" size={14} color="quiet" />}
+      <Text
+        variant="figureSmall"
+        color={isHighlighted ? 'ground' : 'text'}
+        maxFontSizeMultiplier={1.1}
+      >
+        {spacedCode(group.code)}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface Props extends RoomProps {
   offersShare: boolean;
   onInvite: () => void;
@@ -80,20 +106,7 @@ export function RoomHeader({ offersShare, onInvite, ...parts }: Props) {
               onPress={() => navigation.navigate('ShareGroup', { groupId: group.id })}
             />
           )}
-          {group.state === 'open' && (
-            <Touchable
-              testID="room-code"
-              // Letter by letter, so that a screen reader does not try to pronounce it.
-              aria-label={t('invite.open', { code: [...group.code].join(' ') })}
-              onPress={onInvite}
-              style={styles.code}
-            >
-              {group.locked && <Icon name="lock" size={14} color="quiet" />}
-              <Text variant="figureSmall" maxFontSizeMultiplier={1.1}>
-                {spacedCode(group.code)}
-              </Text>
-            </Touchable>
-          )}
+          {group.state === 'open' && <InviteButton {...parts} onPress={onInvite} />}
         </>
       }
     />
@@ -115,4 +128,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.m,
     borderWidth: 1,
   },
+  highlightedCode: { backgroundColor: colors.room, borderColor: colors.room },
 });

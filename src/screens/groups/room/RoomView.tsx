@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { useLineUp } from '../../../context/catalogue/hooks';
 import { usePreference, useServices } from '../../../context/hooks';
 import { SignInAgainNotice } from '../../account/SignInAgainNotice';
+import { GroupScorecard } from '../../results/GroupScorecard';
 import { BoardTab } from './BoardTab';
 import { ClosedNotice } from './ClosedNotice';
 import { FloatingReactions } from './FloatingReactions';
@@ -77,8 +78,11 @@ export function RoomView({ room, group, tab, onTab }: Props) {
       {tab === 'scores' && (
         <ScoresTab {...parts} selected={selected} onSelect={select} onOpenBoard={openBoard} />
       )}
-      {tab === 'board' && <BoardTab {...parts} />}
-      {tab === 'people' && <PeopleTab {...parts} onInvite={invite} onClosed={openBoard} />}
+      {tab === 'board' && (isOpen ? <BoardTab {...parts} /> : <GroupScorecard room={room} />)}
+      {/* The key dismisses open sheets on closing, so that iOS can present the late scores. */}
+      {tab === 'people' && (
+        <PeopleTab key={group.state} {...parts} onInvite={invite} onClosed={openBoard} />
+      )}
       {isOpen && <FloatingReactions room={room} />}
       {isOpen && isInviting && <InviteSheet {...parts} onClose={() => setInviting(false)} />}
     </Screen>

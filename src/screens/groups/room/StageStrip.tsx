@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { voterCount } from '../../../../domain/board';
 import { isRanked } from '../../../../domain/scoring';
 import { Icon } from '../../../components/Icon';
@@ -38,6 +38,8 @@ export function StageStrip({ room, entries, onStage, selected, onSelect }: Props
   const { toasts } = useServices();
   const isHost = useIsHost(room);
   const [isChoosing, setChoosing] = useState(false);
+  const [pendingRequestCount, setPendingRequestCount] = useState(0);
+  const iconColor = onStage ? 'ground' : 'quiet';
   const next = entries.slice(onStage ? entries.indexOf(onStage) + 1 : 0).find(isRanked);
   const nowPlaying = onStage && t('stage.now', { nation: onStage.nationName });
   useAnnouncement(nowPlaying);
@@ -45,7 +47,9 @@ export function StageStrip({ room, entries, onStage, selected, onSelect }: Props
   async function putOnStage(entry: LabelledEntry | null) {
     setChoosing(false);
     if (entry) onSelect(entry);
+    setPendingRequestCount(count => count + 1);
     const result = await room.update({ onStageEntryId: entry?.id ?? null });
+    setPendingRequestCount(count => count - 1);
     if (!result.ok) toasts.showFailure(result.failure);
   }
 
@@ -58,7 +62,11 @@ export function StageStrip({ room, entries, onStage, selected, onSelect }: Props
         style={styles.song}
       >
         <View style={[styles.spot, onStage && styles.lit]}>
-          <Icon name="microphone-variant" size={18} color={onStage ? 'ground' : 'quiet'} />
+          {pendingRequestCount > 0 ? (
+            <ActivityIndicator testID="stage-pending" aria-hidden color={colors[iconColor]} />
+          ) : (
+            <Icon name="microphone-variant" size={18} color={iconColor} />
+          )}
         </View>
         <View style={styles.words}>
           <Text aria-live="polite" variant="smallStrong" {...oneLine}>

@@ -20,21 +20,6 @@ export function MemberMenu(props: MemberDialogProps) {
   const [step, setStep] = useState<'menu' | 'report' | 'remove'>('menu');
   const blocking = useAttempt();
 
-  if (step === 'report') return <ReportDialog {...props} />;
-  if (step === 'remove') {
-    return (
-      <ConfirmAction
-        title={t('member.removeTitle', { name })}
-        message={t('member.removeMessage')}
-        confirmLabel={t('member.removeConfirm')}
-        destructive
-        action={() => room.removeMember(member.seat)}
-        onDone={onClose}
-        onCancel={onClose}
-      />
-    );
-  }
-
   return (
     <Sheet visible title={name} padded={false} onClose={onClose}>
       {blocking.error ? <Notice banner tone="error" message={blocking.error} /> : null}
@@ -59,6 +44,19 @@ export function MemberMenu(props: MemberDialogProps) {
           icon="account-remove-outline"
           title={t('member.remove')}
           onPress={() => setStep('remove')}
+        />
+      )}
+      {/* Nested in the sheet, because iOS presents a second modal only from inside the first. */}
+      {step === 'report' && <ReportDialog {...props} />}
+      {step === 'remove' && (
+        <ConfirmAction
+          title={t('member.removeTitle', { name })}
+          message={t('member.removeMessage')}
+          confirmLabel={t('member.removeConfirm')}
+          destructive
+          action={() => room.removeMember(member.seat)}
+          onDone={onClose}
+          onCancel={onClose}
         />
       )}
     </Sheet>
