@@ -15,6 +15,7 @@ import type { Settings } from '../settings';
 import { refuseUnstorable } from './input';
 import { sendRefusal } from './refusals';
 import { securityHeaders } from './securityHeaders';
+import { limitPipelining, limitUnsentBodies } from './slowClients';
 
 /** Fastify, with route types that follow from Zod schemas. */
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, Log, ZodTypeProvider>;
@@ -44,6 +45,8 @@ export function createApp(settings: Settings, redis?: Redis, logStream?: LogStre
   app.addHook('preValidation', async ({ params, query, body }) => {
     refuseUnstorable([params, query, body]);
   });
+  limitPipelining(app);
+  limitUnsentBodies(app);
 
   app.register(helmet, securityHeaders(settings.publicUrl));
   app.register(rateLimit, {
