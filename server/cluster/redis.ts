@@ -8,6 +8,8 @@ export function createRedis(url: string): Redis {
     enableOfflineQueue: false,
     maxRetriesPerRequest: 0,
     commandTimeout: SECOND_MS / 2,
+    // Closes an unresponsive connection, on which every command would wait for `commandTimeout`.
+    socketTimeout: 3 * SECOND_MS,
     retryStrategy: attempt => Math.min(attempt * 100, SECOND_MS),
   });
 }

@@ -41,7 +41,7 @@ test('limits are shared through Redis, and hold in each process while it is away
   const anna = await first.signIn();
   expect((await anna.get('/account')).status).toBe(200);
 
-  await redis.startAgain();
+  await redis.start();
   await bothConnected();
   expect(await useInTurn('after')).toEqual([true, false, false]);
 });
