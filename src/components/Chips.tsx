@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.s,
     borderColor: colors.outline,
     borderRadius: radius.round,
     borderWidth: 1,

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { LampRing } from './LampRing';
 import { Text } from './Text';
 import { space } from './theme';
+
+/** In a shorter window, the illustration would push the buttons out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
 
 interface Props {
   icon: IconName;
@@ -16,11 +19,16 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, action, children }: Props) {
+  const hasButtons = Boolean(action || children);
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_ILLUSTRATION;
+
   return (
     <View style={styles.state}>
-      <LampRing size={104}>
-        <Icon name={icon} size={40} />
-      </LampRing>
+      {hasButtons && isShortWindow ? null : (
+        <LampRing size={104}>
+          <Icon name={icon} size={40} />
+        </LampRing>
+      )}
       <View style={styles.block}>
         <Text role="heading" aria-level={2} variant="lead" align="center">
           {title}
@@ -31,7 +39,7 @@ export function EmptyState({ icon, title, message, action, children }: Props) {
           </Text>
         ) : null}
       </View>
-      {action || children ? (
+      {hasButtons ? (
         <View style={styles.block}>
           {action && <Button {...action} />}
           {children}

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LabelledEntry } from '../types/entry';
 import { Badge } from './Badge';
 import { Flag } from './Flag';
@@ -72,9 +72,8 @@ export const EntryRow = memo(function EntryRow({
   return onPress ? (
     <Touchable
       feedback="highlight"
-      // A web button cannot be "selected", and a phone knows no "current".
-      accessibilityState={{ selected }}
-      aria-current={selected}
+      // ARIA forbids `aria-selected` on a button; iOS and Android do not support `aria-current`.
+      {...(Platform.OS === 'web' ? { 'aria-current': selected } : { 'aria-selected': selected })}
       onPress={() => onPress(entry)}
       style={style}
       {...rest}

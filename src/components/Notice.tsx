@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   // A long action wraps under the message instead of squeezing it.
   words: {
     flexGrow: 1,
-    flexBasis: 190,
+    flexBasis: 160,
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     gap: space.s,

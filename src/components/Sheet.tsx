@@ -15,12 +15,23 @@ interface Props {
   onClose: () => void;
   /** Turn off for a menu of rows that run from edge to edge. */
   padded?: boolean;
+  /** Set to false when `children` is a list that scrolls by itself. */
+  scrollable?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 export function Sheet(props: Props) {
-  const { visible, title, subtitle, onClose, padded = true, footer, children } = props;
+  const {
+    visible,
+    title,
+    subtitle,
+    onClose,
+    padded = true,
+    scrollable = true,
+    footer,
+    children,
+  } = props;
   const { t } = useTranslation('common');
   const { bottom } = useSafeAreaInsets();
   if (!visible) return null;
@@ -41,13 +52,17 @@ export function Sheet(props: Props) {
           </View>
           <IconButton icon="close" label={t('close')} color="quiet" onPress={onClose} />
         </View>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, padded && styles.padded]}
-        >
-          {children}
-        </ScrollView>
+        {scrollable ? (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, padded && styles.padded]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Rise>
     </Overlay>
@@ -74,5 +89,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   content: { paddingBottom: space.l },
   padded: { gap: space.l, paddingHorizontal: space.l },
-  footer: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.l },
+  footer: { gap: space.s, paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.l },
 });

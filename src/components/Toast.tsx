@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
+    width: '100%',
     maxWidth: 420,
     paddingHorizontal: space.l,
     paddingVertical: space.m,

@@ -1,7 +1,7 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { colors } from '../components/theme';
@@ -34,6 +34,7 @@ const TABS: { name: keyof TabParams; screen: ComponentType; on: IconName; off: I
 export function TabNavigator() {
   const { t } = useTranslation('navigation');
   const insets = useSafeAreaInsets();
+  const tabWidth = useWindowDimensions().width / TABS.length;
 
   return (
     <Tab.Navigator
@@ -48,7 +49,7 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [styles.label, { maxWidth: tabWidth }],
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
