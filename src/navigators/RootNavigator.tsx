@@ -12,17 +12,13 @@ import { ArtistScreen } from '../screens/guide/ArtistScreen';
 import { ContestScreen } from '../screens/guide/ContestScreen';
 import { CurrentEditionScreen } from '../screens/guide/CurrentEditionScreen';
 import { EntryScreen } from '../screens/guide/EntryScreen';
-import { NationScreen } from '../screens/guide/NationScreen';
 import { VideoScreen } from '../screens/guide/VideoScreen';
-import { BigScreen } from '../screens/results/BigScreen';
-import { RevealScreen } from '../screens/results/RevealScreen';
-import { ShareGroupScreen } from '../screens/results/ShareGroupScreen';
-import { ShareScorecardScreen } from '../screens/results/ShareScorecardScreen';
 import { NewScorecardScreen } from '../screens/scorecards/NewScorecardScreen';
 import { ScorecardScreen } from '../screens/scorecards/ScorecardScreen';
 import { StoreScreen } from '../screens/store/StoreScreen';
 import type { StackParams } from '../types/navigation';
 import { browsingLayout, catalogueLayout, plainLayout } from './layouts';
+import { lazyScreens, usePreloadLazyScreens } from './lazyScreens';
 import { linksFor } from './links';
 import { navigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
@@ -32,6 +28,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function RootNavigator() {
   const { serverUrl } = useServices().device;
   const linking = useMemo(() => linksFor(serverUrl), [serverUrl]);
+  usePreloadLazyScreens();
 
   return (
     <NavigationContainer
@@ -50,13 +47,13 @@ export function RootNavigator() {
         <Stack.Group screenLayout={catalogueLayout}>
           <Stack.Screen name="NewScorecard" component={NewScorecardScreen} />
           <Stack.Screen name="Scorecard" component={ScorecardScreen} />
-          <Stack.Screen name="ShareScorecard" component={ShareScorecardScreen} />
+          <Stack.Screen name="ShareScorecard" component={lazyScreens.shareScorecard.Screen} />
           <Stack.Screen name="NewGroup" component={NewGroupScreen} />
           <Stack.Screen name="Join" component={JoinScreen} />
           <Stack.Screen name="Room" component={RoomScreen} />
-          <Stack.Screen name="Reveal" component={RevealScreen} />
-          <Stack.Screen name="BigScreen" component={BigScreen} />
-          <Stack.Screen name="ShareGroup" component={ShareGroupScreen} />
+          <Stack.Screen name="Reveal" component={lazyScreens.reveal.Screen} />
+          <Stack.Screen name="BigScreen" component={lazyScreens.bigScreen.Screen} />
+          <Stack.Screen name="ShareGroup" component={lazyScreens.shareGroup.Screen} />
           <Stack.Screen name="Video" component={VideoScreen} />
         </Stack.Group>
         <Stack.Group screenLayout={browsingLayout}>
@@ -64,7 +61,7 @@ export function RootNavigator() {
           <Stack.Screen name="Contest" component={ContestScreen} />
           <Stack.Screen name="Entry" component={EntryScreen} />
           <Stack.Screen name="Artist" component={ArtistScreen} />
-          <Stack.Screen name="Nation" component={NationScreen} />
+          <Stack.Screen name="Nation" component={lazyScreens.nation.Screen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -22,6 +22,8 @@ export interface Sharing {
     view: ComponentRef<typeof View>,
     pixels: { width: number; height: number },
   ): Promise<string>;
+  /** Browser only. Downloads the code that `capture` needs, so that it works offline. */
+  preload?(): void;
   shareImage(image: { uri: string; fileName: string }): Promise<ShareOutcome>;
   shareCsv(file: { text: string; fileName: string }): Promise<ShareOutcome>;
   shareText(text: string): Promise<ShareOutcome>;
@@ -55,6 +57,8 @@ export interface Device {
   now(): number;
   sharing: Sharing;
   openUrl(url: string): Promise<void>;
+  /** Browser only. Does nothing while the page cannot be fetched. */
+  reloadPage?(): Promise<void>;
   hapticTap(): void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;

@@ -17,11 +17,18 @@ const secret: SecretStore = {
   clear: async () => (await storage()).removeItem(SESSION_KEY),
 };
 
+/** Fetches the page first: a failed reload would replace the running app with an error page. */
+async function reloadPage() {
+  const response = await fetch('/').catch(() => null);
+  if (response?.ok) location.reload();
+}
+
 export function createBrowserDevice(): Device {
   return {
     ...createCommonDevice(location.origin),
     secret,
     sharing: browserSharing,
+    reloadPage,
     hapticTap() {
       if ('vibrate' in navigator) navigator.vibrate(TAP_MS);
     },
