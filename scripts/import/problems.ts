@@ -39,7 +39,10 @@ export function createProblems() {
       problems.push({ file, line, column, reason });
     },
     throwIfAny() {
-      if (problems.length > 0) throw new PackError(sortBy(problems, 'file', 'line'));
+      if (problems.length === 0) return;
+      // Files keep their detection order, so a parse error precedes the broken references it causes.
+      const files = [...new Set(problems.map(({ file }) => file))];
+      throw new PackError(sortBy(problems, ({ file }) => files.indexOf(file), 'line'));
     },
   };
 }

@@ -23,6 +23,10 @@ export const plainText: CellReader<string> = text => {
   return text;
 };
 
+/** Reverts a spreadsheet's smart quotes, which would otherwise create a second artist or fan club. */
+export const readName: CellReader<string> = text =>
+  plainText(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+
 /** Also reads `12.0` and `2,025`, as a formatted column saves them. `1.000` could be either. */
 export function wholeNumber(min: number, max: number): CellReader<number> {
   return text => {

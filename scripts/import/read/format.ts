@@ -6,6 +6,7 @@ import {
   nationCode,
   oneOf,
   plainText,
+  readName,
   webAddress,
   wholeNumber,
   yesOrNo,
@@ -35,18 +36,18 @@ const year = required(wholeNumber(1000, 9999));
 const nation = required(nationCode);
 const song = { year, nation, song_number: defaulting(wholeNumber(1, 9), 1) };
 const names = Object.fromEntries(
-  LANGUAGES.map(language => [language, optional(plainText)]),
+  LANGUAGES.map(language => [language, optional(readName)]),
 ) as Record<Language, Column<string | null>>;
 
 /** The tables of a pack. The `key` columns say which row is meant; the others may be left out. */
 export const PACK_FORMAT = {
-  nations: { key: { code: nation }, values: { ...names, en: required(plainText) } },
+  nations: { key: { code: nation }, values: { ...names, en: required(readName) } },
   contests: {
     key: { year },
     values: {
-      host_city: required(plainText),
+      host_city: required(readName),
       host_country: nation,
-      venue: required(plainText),
+      venue: required(readName),
       cancelled: defaulting(yesOrNo, false),
     },
   },
@@ -54,10 +55,10 @@ export const PACK_FORMAT = {
   entries: {
     key: { ...song, show: required(showKind) },
     values: {
-      artist: required(plainText),
-      artist_key: optional(plainText),
+      artist: required(readName),
+      artist_key: optional(readName),
       musicbrainz_id: optional(musicBrainzId),
-      song: required(plainText),
+      song: required(readName),
       running_order: optional(wholeNumber(1, 999)),
       place: optional(wholeNumber(1, 999)),
       points: optional(wholeNumber(0, 9999)),
@@ -70,10 +71,10 @@ export const PACK_FORMAT = {
       kind: required(oneOf(VIDEO_KINDS, { musicvideo: 'music' })),
       show: optional(showKind),
     },
-    values: { youtube_id: required(youTubeId), title: optional(plainText) },
+    values: { youtube_id: required(youTubeId), title: optional(readName) },
   },
   'fan-clubs': {
-    key: { nation, name: required(plainText) },
+    key: { nation, name: required(readName) },
     values: { url: optional(webAddress) },
   },
   photos: {

@@ -71,12 +71,12 @@ describe('an import', () => {
       ),
     };
     expect(await problemsOf(stage.import(pack))).toEqual([
-      'contests.csv, line 3, column venue: is needed, because this row is not in the catalogue yet',
       'entries.csv, line 2, column song: must not be blank',
       'entries.csv, line 2, column place: "first" is not a whole number from 1 to 999',
       'entries.csv, line 2, column status: "out" is not one of competing, disqualified, withdrawn',
       'entries.csv, line 3, column nation: "ZZ" is not a known nation. Correct it, or add it to nations',
       'entries.csv, line 3, column show: there is no semi2 in 2030. Add it to shows',
+      'contests.csv, line 3, column venue: is needed, because this row is not in the catalogue yet',
       'shows.csv, line 3, column year: there is no contest in 2033. Add it to contests',
       'videos.csv, line 2, column show: 2030 AT has no entry in final',
       'videos.csv, line 3, column nation: 2031 AT has no entry',
@@ -135,8 +135,8 @@ describe('removal', () => {
     const show = year => ({ 'shows.csv': `year,show,remove\n${year},final,yes` });
     const nation = { 'nations.csv': 'code,remove\nAT,yes' };
     expect(await problemsOf(stage.import({ ...contest, ...show(2030), ...nation }))).toEqual([
-      'contests.csv, line 2, column remove: it still has shows. Remove those too',
       'nations.csv, line 2, column remove: it still has entries. Remove those too',
+      'contests.csv, line 2, column remove: it still has shows. Remove those too',
       'shows.csv, line 2, column remove: it still has entries. Remove those too',
     ]);
     await stage.import({ ...contest, ...show(2031) });

@@ -43,6 +43,10 @@ describe('a pack saved by a spreadsheet reads as the clean one', () => {
     'a column of notes': resaved({}, rows =>
       rows.map((row, at) => [...row, at ? 'checked' : 'Notes']),
     ),
+    'several note columns': resaved({}, ([header, ...rows]) => [
+      [...header, 'Note: source', 'Remarks'],
+      ...rows.map(row => [...row, 'booklet', 'checked']),
+    ]),
     'formatted numbers': withCells(cell =>
       cell.replace(/^(\d+)$/, '$1.00').replace(/^2030\./, '2,030.'),
     ),
@@ -77,6 +81,24 @@ describe('a pack saved by a spreadsheet reads as the clean one', () => {
     const videos = SMALL_PACK['videos.csv'].replace('-aaaaaaaaa1', address);
     expect(await readWith({ 'videos.csv': videos })).toEqual(clean);
   });
+});
+
+test('smart quotes are read as straight quotes', async () => {
+  const readEntry = (artist, song) =>
+    readWith({
+      'entries-2031.csv': `year,show,nation,artist,song\n2031,final,NO,${artist},${song}`,
+    });
+  expect(await readEntry('Saga’s Band', 'Say “Hi”')).toEqual(
+    await readEntry("Saga's Band", '"Say ""Hi"""'),
+  );
+});
+
+test('a parse error is listed before the broken references that it causes', async () => {
+  const shows = SMALL_PACK['shows.csv'].replace('2030,final', '2030,fnial');
+  const [firstProblem] = await problemsOf(readWith({ 'shows.csv': shows }));
+  expect(firstProblem).toBe(
+    'shows.csv, line 3, column show: "fnial" is not one of semi1, semi2, final',
+  );
 });
 
 describe('dates', () => {
