@@ -11,6 +11,7 @@ import {
   requestPurchase,
   restorePurchases,
   type Purchase,
+  type PurchaseError,
 } from 'react-native-iap';
 import { UNLOCK_PRODUCT_ID } from '../../../domain/purchases/schemas';
 import { SECOND_MS } from '../../../domain/time';
@@ -35,6 +36,14 @@ const OUTCOMES: Partial<Record<ErrorCode, Exclude<PurchaseResult['outcome'], 'pu
   [ErrorCode.NotPrepared]: 'unavailable',
   [ErrorCode.InitConnection]: 'unavailable',
 };
+
+/** Play's `subResponseCodeAndroid` identifies a declined payment even when `code` is generic. */
+function getErrorOutcome({ code, subResponseCodeAndroid }: PurchaseError) {
+  const isDeclined =
+    subResponseCodeAndroid === 'payment-declined-due-to-insufficient-funds' ||
+    subResponseCodeAndroid === 'user-ineligible';
+  return isDeclined ? 'declined' : (OUTCOMES[code] ?? 'interrupted');
+}
 
 /** For calls that wait on no person, so that a silent store holds up nothing. */
 function inTime<T>(call: Promise<T>): Promise<T> {
@@ -85,13 +94,13 @@ export function createPhoneBilling(): Billing {
     else answer(purchase.pending ? { outcome: 'pending' } : { outcome: 'purchased', purchase });
   }
 
-  function onError({ code = ErrorCode.Unknown }: { code?: ErrorCode }) {
-    takeAnswer()?.({ outcome: OUTCOMES[code] ?? 'interrupted' });
+  function handlePurchaseError(error: PurchaseError) {
+    takeAnswer()?.({ outcome: getErrorOutcome(error) });
   }
 
   // By default iOS reports a transaction only once, and a second Buy would wait for ever.
   purchaseUpdatedListener(update => void onUpdate(update), { dedupeTransactionIOS: false });
-  purchaseErrorListener(onError);
+  purchaseErrorListener(handlePurchaseError);
 
   /** Made before every call, because Play can drop the connection without telling the app. */
   async function connect() {
@@ -131,7 +140,7 @@ export function createPhoneBilling(): Billing {
       // The outcome comes to the listeners. The call itself fails only if the sheet never opened.
       return new Promise(resolve => {
         answerPurchase = resolve;
-        requestPurchase({ type: 'in-app', request }).catch(onError);
+        requestPurchase({ type: 'in-app', request }).catch(handlePurchaseError);
       });
     },
 

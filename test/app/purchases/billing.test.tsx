@@ -66,7 +66,7 @@ describe.each([
     ['not-invented-yet', 'interrupted'],
   ])('the error %s is the outcome %s', async (code, outcome) => {
     const { native, billing } = startOn(os);
-    native.onNextSheet(() => native.fail(code));
+    native.onNextSheet(() => native.emitError(code));
     expect(await billing.purchase(null)).toEqual({ outcome });
   });
 
@@ -84,7 +84,7 @@ describe.each([
 
   test('a purchase that follows a failure arrives unasked', async () => {
     const { native, billing } = startOn(os);
-    native.onNextSheet(() => native.fail('network-error'));
+    native.onNextSheet(() => native.emitError('network-error'));
     await billing.purchase(null);
 
     const arrival = new Promise(billing.subscribe);
@@ -142,6 +142,16 @@ test('ios: a bare transaction id is exchanged for the signed transaction', async
   native.getTransactionJwsIOS.mockResolvedValue(null);
   native.onNextSheet(() => native.announce({ purchaseToken: null }));
   expect(await billing.purchase(null)).toEqual({ outcome: 'interrupted' });
+});
+
+test.each([
+  ['payment-declined-due-to-insufficient-funds', 'declined'],
+  ['user-ineligible', 'declined'],
+  ['no-applicable-sub-response-code', 'interrupted'],
+])('android: service-error with sub-response %s is %s', async (subResponseCodeAndroid, outcome) => {
+  const { native, billing } = startOn('android');
+  native.onNextSheet(() => native.emitError('service-error', { subResponseCodeAndroid }));
+  expect(await billing.purchase(null)).toEqual({ outcome });
 });
 
 test('android: a pending purchase comes as an update, and is listed as pending', async () => {

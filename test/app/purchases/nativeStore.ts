@@ -47,8 +47,9 @@ export function createNativeStore(os) {
       }
     },
 
-    fail(code: `${ErrorCode}`) {
-      errorListeners.forEach(listener => listener({ code, message: code, responseCode: -1 }));
+    emitError(code: `${ErrorCode}`, fields = {}) {
+      const error = { code, message: code, responseCode: -1, ...fields };
+      errorListeners.forEach(listener => listener(error));
     },
 
     /** The request resolves first, whatever the outcome. That follows as an event. */
