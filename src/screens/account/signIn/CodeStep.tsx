@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '../../../../domain/account/schemas';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
-import { TextField } from '../../../components/TextField';
+import { Text } from '../../../components/Text';
+import { TOUCH_SIZE } from '../../../components/theme';
 import { useFormat } from '../../../components/useFormat';
 import { useServices } from '../../../context/hooks';
+import { CodeField } from './CodeField';
 import { StepIntro } from './StepIntro';
 import { useCountdown } from './useCountdown';
 import { useFailureText } from './useFailureText';
@@ -22,8 +25,17 @@ interface Props {
   onChangeEmail: () => void;
 }
 
-function minutesAndSeconds(seconds: number): string {
+function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Returns the code in `text`. A whole code pasted after `previousCode` replaces it. */
+function extractCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const addedDigits = digits.slice(previousCode.length);
+  return addedDigits.length === SIGN_IN_CODE_LENGTH
+    ? addedDigits
+    : digits.slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 export function CodeStep({ title, sent: { email, resendAfterSeconds }, onChangeEmail }: Props) {
@@ -34,32 +46,31 @@ export function CodeStep({ title, sent: { email, resendAfterSeconds }, onChangeE
   const { secondsLeft, restart } = useCountdown(resendAfterSeconds);
   const [code, setCode] = useState('');
   const [error, setError] = useState<string | null>(null);
-  const [isChecking, setIsChecking] = useState(false);
+  const [isVerifying, setIsVerifying] = useState(false);
   const [isResending, setIsResending] = useState(false);
 
-  async function check(digits: string) {
-    if (isChecking) return;
+  async function verifyCode(digits: string) {
+    if (isVerifying) return;
     if (digits.length !== SIGN_IN_CODE_LENGTH) return setError(t('signIn.codeIncomplete'));
     setError(null);
-    setIsChecking(true);
+    setIsVerifying(true);
     const result = await session.verifyCode(email, digits, language);
     if (result.ok) return toasts.show(t('signIn.done', { email }));
-    setIsChecking(false);
+    setIsVerifying(false);
     setError(failureText(result.failure));
     // A code that never reached the server is kept, to be sent again with one tap.
     if (result.failure.code === 'code_wrong' || result.failure.code === 'code_expired') setCode('');
   }
 
-  // The field has no maxLength, which would cut a pasted "123 456" before its space is dropped.
-  function type(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+  function handleCodeChange(text: string) {
+    const digits = extractCode(text, code);
     if (digits === code) return;
     setCode(digits);
     setError(null);
-    if (digits.length === SIGN_IN_CODE_LENGTH) void check(digits);
+    if (digits.length === SIGN_IN_CODE_LENGTH) void verifyCode(digits);
   }
 
-  async function resend() {
+  async function resendCode() {
     setError(null);
     setIsResending(true);
     const result = await session.requestCode(email, language);
@@ -79,34 +90,42 @@ export function CodeStep({ title, sent: { email, resendAfterSeconds }, onChangeE
       variant="form"
       header={<Header title={title} back onBack={onChangeEmail} />}
       footer={
-        <Button label={t('signIn.title')} busy={isChecking} onPress={() => void check(code)} />
+        <Button
+          label={t('signIn.title')}
+          busy={isVerifying}
+          onPress={() => void verifyCode(code)}
+        />
       }
     >
       <StepIntro heading={t('signIn.checkMail')} message={t('signIn.codeSent', { email })} />
-      <TextField
-        code
-        autoFocus
-        label={t('signIn.code')}
-        hint={t('signIn.codeHint')}
-        error={error}
+      <CodeField
         value={code}
-        onChangeText={type}
-        onSubmitEditing={() => void check(code)}
-        inputMode="numeric"
-        autoComplete="one-time-code"
+        error={error}
+        onChangeText={handleCodeChange}
+        onSubmit={() => void verifyCode(code)}
       />
-      <Button
-        variant="secondary"
-        label={
-          secondsLeft > 0
-            ? t('signIn.resendIn', { time: minutesAndSeconds(secondsLeft) })
-            : t('signIn.resend')
-        }
-        disabled={secondsLeft > 0}
-        busy={isResending}
-        onPress={() => void resend()}
-      />
-      <Button variant="quiet" compact label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+      <View>
+        {secondsLeft > 0 ? (
+          <View style={styles.countdown}>
+            <Text variant="smallStrong" color="quiet" align="center">
+              {t('signIn.resendIn', { time: formatCountdown(secondsLeft) })}
+            </Text>
+          </View>
+        ) : (
+          <Button
+            variant="quiet"
+            compact
+            label={t('signIn.resend')}
+            busy={isResending}
+            onPress={() => void resendCode()}
+          />
+        )}
+        <Button variant="quiet" compact label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});
