@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
+import last from 'lodash/last';
 import uniq from 'lodash/uniq';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,13 +25,12 @@ export function EditionBanner({ contest: { year, hostCity } }: { contest: Contes
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.l;
   const fontSize = Math.min(width / 5, LARGEST_YEAR);
 
-  const shows = catalogue.showsOf(year);
-  const lastShow = shows[shows.length - 1];
+  const lastShow = last(catalogue.showsOf(year));
   // Every nation of every show, by code, so that neither the qualifiers nor the winner stand out.
   const nationCodes = useMemo(() => {
-    const entries = shows.flatMap(show => catalogue.lineUp(show.id));
+    const entries = catalogue.showsOf(year).flatMap(show => catalogue.lineUp(show.id));
     return uniq(entries.map(entry => entry.nationCode)).sort();
-  }, [catalogue, shows]);
+  }, [catalogue, year]);
   const facts = compact([
     lastShow && format.date(lastShow.date),
     nationCodes.length > 0 && t('nations', { count: nationCodes.length }),

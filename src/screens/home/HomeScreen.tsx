@@ -7,6 +7,7 @@ import { useCatalogue } from '../../context/catalogue/hooks';
 import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { OpenGroupsSection } from '../groups/OpenGroupsSection';
 import { EditionBanner } from './EditionBanner';
+import { GuideLinks } from './GuideLinks';
 import { RecentScorecards } from './RecentScorecards';
 import { ScoreTogether } from './ScoreTogether';
 
@@ -18,7 +19,7 @@ export function HomeScreen() {
   const actions = (
     <>
       <IconButton
-        icon="star-four-points-outline"
+        icon="ticket-confirmation-outline"
         label={t('store')}
         onPress={() => navigation.navigate('Store')}
       />
@@ -37,6 +38,7 @@ export function HomeScreen() {
       <OpenGroupsSection />
       <ScoreTogether />
       <RecentScorecards />
+      <GuideLinks />
     </Screen>
   );
 }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { colors, radius, space } from '../../components/theme';
+import { colors, radius, space, TOUCH_SIZE } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useCatalogue } from '../../context/catalogue/hooks';
+
+const CELL_PADDING = 2;
 
 interface Props {
   year: number;
@@ -13,8 +15,8 @@ interface Props {
   onClose: () => void;
 }
 
-/** Every contest that has a show, newest first, in a block for each decade. */
-export function ContestSheet({ year: chosenYear, onChoose, onClose }: Props) {
+/** Every contest that has a show, newest first, in two rows of five for each decade. */
+export function ContestSheet({ year: selectedYear, onChoose, onClose }: Props) {
   const { t } = useTranslation('scorecards');
   const catalogue = useCatalogue();
   const contests = catalogue.contests.filter(({ year }) => catalogue.showsOf(year).length > 0);
@@ -23,24 +25,26 @@ export function ContestSheet({ year: chosenYear, onChoose, onClose }: Props) {
   return (
     <Sheet visible title={t('picker.choose')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('picker.contest')} style={styles.decades}>
-        {decades.map(([decade, ofDecade]) => (
+        {decades.map(([decade, decadeContests]) => (
           <View key={decade} style={styles.decade}>
-            {ofDecade.map(({ year, hostCity }) => {
-              const isChosen = year === chosenYear;
+            {decadeContests.map(({ year, hostCity }) => {
+              const isSelected = year === selectedYear;
               return (
                 <View key={year} style={styles.cell}>
                   <Touchable
                     role="radio"
-                    aria-checked={isChosen}
+                    aria-checked={isSelected}
                     aria-label={t('picker.edition', { city: hostCity, year })}
                     onPress={() => onChoose(year)}
-                    style={[styles.year, isChosen && styles.chosen]}
+                    style={[styles.year, isSelected && styles.selected]}
                   >
-                    <Text variant="figure" color={isChosen ? 'ground' : 'text'}>
+                    <Text
+                      variant="figureSmall"
+                      color={isSelected ? 'ground' : 'text'}
+                      numberOfLines={1}
+                      adjustsFontSizeToFit
+                    >
                       {year}
-                    </Text>
-                    <Text variant="small" color={isChosen ? 'ground' : 'quiet'} numberOfLines={1}>
-                      {hostCity}
                     </Text>
                   </Touchable>
                 </View>
@@ -54,17 +58,17 @@ export function ContestSheet({ year: chosenYear, onChoose, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  decades: { gap: space.l, marginHorizontal: -space.xs },
+  decades: { gap: space.m, marginHorizontal: -CELL_PADDING },
   decade: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '33.33%', padding: space.xs },
+  cell: { width: '20%', padding: CELL_PADDING },
   year: {
+    minHeight: TOUCH_SIZE,
     alignItems: 'center',
-    paddingHorizontal: space.xs,
-    paddingVertical: space.s,
+    justifyContent: 'center',
     backgroundColor: colors.key,
     borderColor: colors.outline,
     borderRadius: radius.m,
     borderWidth: 1,
   },
-  chosen: { backgroundColor: colors.mine, borderColor: colors.mine },
+  selected: { backgroundColor: colors.mine, borderColor: colors.mine },
 });

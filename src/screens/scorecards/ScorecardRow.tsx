@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: 2,
+    paddingVertical: space.xs,
     paddingLeft: space.l,
     paddingRight: space.s,
   },

@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import type { Scorecard } from '../../../domain/scorecards/schemas';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { colors, space } from '../../components/theme';
@@ -44,7 +44,13 @@ export function ScorecardsScreen() {
     );
   }
 
-  const spinner = <ActivityIndicator aria-label={t('list.refreshing')} color={colors.quiet} />;
+  // Not a footer button: directly above the ad banner, it would cause accidental ad clicks.
+  const headerActions = (
+    <>
+      {isRefreshing && <ActivityIndicator aria-label={t('list.refreshing')} color={colors.quiet} />}
+      <IconButton icon="plus-circle" color="mine" label={t('list.new')} onPress={startScoring} />
+    </>
+  );
   const localOnlyNotice = (
     <Notice
       icon="cellphone-check"
@@ -57,8 +63,7 @@ export function ScorecardsScreen() {
     <Screen
       variant="fixed"
       testID="my-scorecards"
-      header={<Header title={t('list.title')} actions={isRefreshing && spinner} />}
-      footer={<Button icon="plus" label={t('list.new')} onPress={startScoring} />}
+      header={<Header title={t('list.title')} actions={headerActions} />}
     >
       <FlatList
         data={cards}
