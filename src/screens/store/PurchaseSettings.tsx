@@ -1,18 +1,18 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { colors } from '../../components/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../context/hooks';
 import { isAdFree } from '../../context/purchases/holdings';
 import { useAdConsent, useShop, useStanding } from '../../context/purchases/hooks';
 import { useOpenPage } from '../account/useOpenPage';
-import { RemarkNotice } from './RemarkNotice';
 import { useTill } from './useTill';
 
 export function PurchaseSettings() {
@@ -25,6 +25,9 @@ export function PurchaseSettings() {
   const { remark, restore } = useTill();
   const { hasPrivacyOptions } = useAdConsent(useIsFocused());
   const [isReporting, setIsReporting] = useState(false);
+
+  const restoreMessage = remark ? t(`remark.${remark}`) : undefined;
+  useAnnouncement(restoreMessage);
 
   const isOwned = isAdFree(standing);
   const hasAds = device.ads !== null && !isOwned;
@@ -42,13 +45,16 @@ export function PurchaseSettings() {
           onPress={() => navigation.navigate('Store')}
         />
         {device.billing && (
-          <ListRow
-            icon="restore"
-            title={t('restore')}
-            trailing={busy ? <ActivityIndicator aria-hidden color={colors.mine} /> : null}
-            disabled={busy !== null}
-            onPress={restore}
-          />
+          <View aria-live="polite">
+            <ListRow
+              icon="restore"
+              title={t('restore')}
+              subtitle={restoreMessage}
+              trailing={busy ? <ActivityIndicator aria-hidden color={colors.mine} /> : null}
+              disabled={busy !== null}
+              onPress={restore}
+            />
+          </View>
         )}
         {hasAds && hasPrivacyOptions && (
           <ListRow
@@ -65,7 +71,6 @@ export function PurchaseSettings() {
           />
         )}
       </Panel>
-      {remark && <RemarkNotice remark={remark} />}
       <ConfirmDialog
         visible={isReporting}
         title={t('ads.report')}
