@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabaseIfMissing } from '../../../dev/database';
 import { freePort } from '../../../dev/freePort';
+import { withConnection } from '../../../server/db/connection';
 import { isDatabaseFault } from '../../../server/db/faults';
 import { migrate } from '../../../server/db/migrate';
 import { createPool, transaction } from '../../../server/db/pool';
@@ -54,4 +55,14 @@ test('says how to fix a refused login', async () => {
   await expect(migrate(url.href)).rejects.toThrow(
     /refused the login as "nobody_by_this_name".*DATABASE_URL=/s,
   );
+});
+
+test('says how to fix a user without the CREATE privilege', async () => {
+  const url = new URL((await emptyDatabase()).url);
+  await withConnection(url.href, client =>
+    client.query('REVOKE CREATE ON SCHEMA public FROM PUBLIC'),
+  );
+  // A built-in role, so that the test adds none to the cluster.
+  url.searchParams.set('options', '--role=pg_monitor');
+  await expect(migrate(url.href)).rejects.toThrow(/may not create tables.*ALTER DATABASE/s);
 });
