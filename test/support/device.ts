@@ -46,6 +46,7 @@ export function createTestDevice(serverUrl, overrides = {}) {
     openUrl: async () => {},
     hapticTap: () => {},
     keepAwake: () => () => {},
+    sharing: {},
     billing: null,
     ads: null,
     VideoPlayer: () => null,
