@@ -28,6 +28,11 @@ async function shareFile(file: File) {
 }
 
 export const browserSharing: Sharing = {
+  preload() {
+    // view-shot imports this module on the first capture, and reports an import error itself.
+    import('html2canvas-pro').catch(() => undefined);
+  },
+
   capture: (view, pixels) => captureRef(view, { ...pixels, format: 'png', result: 'data-uri' }),
 
   async shareImage({ uri, fileName }) {

@@ -3,24 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOP_TEN_LENGTH } from '../../../domain/results/ranking';
 import type { CardContent, CardSize } from '../../types/results';
-import { NationPattern } from '../results/NationPattern';
 import { colors } from '../theme';
 import { AwardGrid } from './AwardGrid';
 import { CanvasView } from './canvas';
 import { CanvasText } from './CanvasText';
 import { BODY_WIDTH, CARD_DIMENSIONS, HORIZONTAL_MARGIN, type CardBodyProps } from './dimensions';
 import { EmptyBody } from './EmptyBody';
+import { FooterPattern } from './FooterPattern';
 import { Logo } from './Logo';
 import { RankingBody } from './RankingBody';
 import { TopTenBody } from './TopTenBody';
 
 /** Social apps overlay their controls on the top and bottom of a story. */
-const PADDING = {
-  post: { paddingTop: 44, paddingBottom: 44 },
-  story: { paddingTop: 170, paddingBottom: 250 },
-};
-const HEIGHTS = { header: 146, title: 80, jurorNames: 56, footer: 76, storyPattern: 220 };
+const TOP_PADDING = { post: 36, story: 170 };
+const BOTTOM_PADDING = 44;
+const PATTERN_GAP = 14;
+const HEIGHTS = { header: 146, title: 80, jurorNames: 56, footer: 70 };
 const CAPTION_WIDTH = 570;
+
+/** A post has space for the decorative pattern only below a top ten. */
+function getPatternHeight(card: CardContent, size: CardSize): number {
+  if (size === 'story') return 220;
+  return card.awards.length === 0 && card.rows.length <= TOP_TEN_LENGTH ? 110 : 0;
+}
 
 function CardBody({ card, height }: CardBodyProps) {
   if (card.awards.length > 0) {
@@ -33,17 +38,20 @@ function CardBody({ card, height }: CardBodyProps) {
 
 export function Card({ card, size }: { card: CardContent; size: CardSize }) {
   const { t } = useTranslation('results');
+  const patternHeight = getPatternHeight(card, size);
+  const paddingTop = TOP_PADDING[size];
+  const paddingBottom = Math.max(patternHeight + PATTERN_GAP, BOTTOM_PADDING);
   const reservedHeight = sum([
-    PADDING[size].paddingTop,
+    paddingTop,
     HEIGHTS.header,
     card.title ? HEIGHTS.title : 0,
     card.jurorNames ? HEIGHTS.jurorNames : 0,
     HEIGHTS.footer,
-    PADDING[size].paddingBottom,
+    paddingBottom,
   ]);
 
   return (
-    <CanvasView style={[styles.card, CARD_DIMENSIONS[size], PADDING[size]]}>
+    <CanvasView style={[styles.card, CARD_DIMENSIONS[size], { paddingTop, paddingBottom }]}>
       <CanvasView style={[styles.row, styles.header]}>
         <CanvasText font="display" size={100}>
           {card.year}
@@ -86,10 +94,8 @@ export function Card({ card, size }: { card: CardContent; size: CardSize }) {
           {t('card.unofficial')}
         </CanvasText>
       </CanvasView>
-      {size === 'story' && (
-        <CanvasView style={styles.storyPattern}>
-          <NationPattern nationCode={card.rows[0]?.entry.nationCode} />
-        </CanvasView>
+      {patternHeight > 0 && (
+        <FooterPattern height={patternHeight} nationCode={card.rows[0]?.entry.nationCode} />
       )}
     </CanvasView>
   );
@@ -103,13 +109,5 @@ const styles = StyleSheet.create({
   title: { height: HEIGHTS.title, justifyContent: 'center', paddingBottom: 24 },
   body: { flex: 1, justifyContent: 'center' },
   jurorNames: { height: HEIGHTS.jurorNames, justifyContent: 'flex-end' },
-  footer: { height: HEIGHTS.footer, paddingTop: 32 },
-  storyPattern: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: HEIGHTS.storyPattern,
-    overflow: 'hidden',
-  },
+  footer: { height: HEIGHTS.footer, paddingTop: 26 },
 });

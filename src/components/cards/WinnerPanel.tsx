@@ -7,7 +7,7 @@ import { BODY_WIDTH } from './dimensions';
 import { EntryLabel } from './EntryLabel';
 
 const MIN_MEDIUM_HEIGHT = 380;
-const MIN_LARGE_HEIGHT = 680;
+const MIN_LARGE_HEIGHT = 560;
 const PADDING = 40;
 const CONTENT_WIDTH = BODY_WIDTH - 2 * PADDING;
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CanvasScale } from '../../components/cards/canvas';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -53,12 +54,16 @@ export function BigScreen({ route }: ScreenProps<'BigScreen'>) {
   const room = useRoom(route.params.groupId);
   const group = useRoomState(room, state => state.group);
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   if (!group) return <NoRoom room={room} />;
   if (width < MIN_BIG_SCREEN_WIDTH) return <NarrowWindowNotice groupId={group.id} />;
 
+  // The canvas is centered, so the larger inset applies to both sides.
+  const safeWidth = width - 2 * Math.max(insets.left, insets.right);
+  const safeHeight = height - 2 * Math.max(insets.top, insets.bottom);
   return (
     <View style={styles.window}>
-      <CanvasScale value={Math.min(width / CANVAS_WIDTH, height / CANVAS_HEIGHT)}>
+      <CanvasScale value={Math.min(safeWidth / CANVAS_WIDTH, safeHeight / CANVAS_HEIGHT)}>
         <BigScreenContent key={group.id} room={room} group={group} />
       </CanvasScale>
     </View>

@@ -53,7 +53,9 @@ function PlaceDetails({ row, ...props }: RevealProps & { row: ResultRow }) {
     <CanvasView style={styles.panel}>
       <CanvasView style={styles.artwork}>
         <NationPattern nationCode={row.entry.nationCode} />
-        <CanvasFlag code={row.entry.nationCode} width={255} />
+        <CanvasView style={styles.flagFrame}>
+          <CanvasFlag code={row.entry.nationCode} width={255} />
+        </CanvasView>
       </CanvasView>
       <CanvasView style={[styles.details, isWinner && styles.winner]}>
         <CanvasView style={[styles.row, styles.heading]}>
@@ -113,7 +115,8 @@ const styles = StyleSheet.create({
     borderRadius: 36,
   },
   introduction: { alignItems: 'center', justifyContent: 'center', gap: 28 },
-  artwork: { height: 390, padding: PADDING },
+  artwork: { height: 390, alignItems: 'flex-start', padding: 28 },
+  flagFrame: { padding: 16, backgroundColor: colors.panel, borderRadius: 44 },
   details: { flex: 1, justifyContent: 'center', paddingHorizontal: PADDING },
   winner: { backgroundColor: colors.room },
   row: { flexDirection: 'row', alignItems: 'center', gap: 20 },

@@ -21,28 +21,29 @@ function PlaceDetails({ row, ...props }: RevealProps & { row: ResultRow }) {
   const { formatPlace, formatTwelves } = useRevealLabels(props);
   const isWinner = place === 1;
   const textColor = isWinner ? 'ground' : 'text';
+  const accentColor = isWinner ? 'ground' : 'room';
   useAnnouncement(`${formatRowLabel(row)}. ${formatTwelves(row)}`);
 
   return (
     <ScaleIn testID="reveal-current" style={styles.panel}>
       <View style={styles.artwork}>
         <NationPattern nationCode={entry.nationCode} />
-        <Flag code={entry.nationCode} width={90} />
+        <View style={styles.flagFrame}>
+          <Flag code={entry.nationCode} width={90} />
+        </View>
       </View>
       <View style={[styles.details, isWinner && styles.winner]}>
         <View style={styles.row}>
-          <View style={styles.fill}>
-            <Text variant="figureSmall" color={isWinner ? 'ground' : 'room'}>
-              {formatPlace(row)}
-            </Text>
-            <Text variant="title" color={textColor}>
-              {entry.nationName}
-            </Text>
-          </View>
-          <Text variant="display" color={isWinner ? 'ground' : 'room'}>
+          <Text variant="figure" color={accentColor} style={styles.fill}>
+            {formatPlace(row)}
+          </Text>
+          <Text variant="headline" color={accentColor}>
             {format.mean(mean)}
           </Text>
         </View>
+        <Text variant="headline" color={textColor}>
+          {entry.nationName}
+        </Text>
         <Text color={textColor} numberOfLines={2}>
           {`${entry.song} · ${entry.artistName}`}
         </Text>
@@ -86,15 +87,16 @@ export function CurrentPlacePanel({ room, reveal }: RevealProps) {
 
 const styles = StyleSheet.create({
   panel: {
-    minHeight: 270,
+    minHeight: 292,
     overflow: 'hidden',
     backgroundColor: colors.panel,
     borderRadius: radius.l,
   },
-  artwork: { height: 130, padding: space.l },
+  artwork: { height: 130, alignItems: 'flex-start', padding: 10 },
+  flagFrame: { padding: 6, backgroundColor: colors.panel, borderRadius: radius.l },
   details: { flexGrow: 1, paddingHorizontal: space.l, paddingVertical: space.m },
   winner: { backgroundColor: colors.room },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  twelves: { minHeight: 32, marginTop: space.m },
+  twelves: { minHeight: 44, marginTop: space.s },
   fill: { flex: 1 },
 });

@@ -65,7 +65,7 @@ export function RevealSlotList({ reveal }: { reveal: Reveal }) {
 
 const styles = StyleSheet.create({
   slot: {
-    minHeight: 36,
+    minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,

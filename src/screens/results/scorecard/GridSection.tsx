@@ -44,7 +44,9 @@ export function GridSection({ room, result }: ResultProps) {
   return (
     <View style={styles.fill}>
       <View aria-hidden style={styles.headerViewport}>
-        <Animated.View style={[styles.columnHeaders, headerOffset]}>
+        <Animated.View
+          style={[styles.columnHeaders, { width: jurors.length * GRID_COLUMN_WIDTH }, headerOffset]}
+        >
           {jurors.map(juror => (
             <Text
               key={juror.seat}
@@ -88,7 +90,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   headerViewport: { marginLeft: ROW_HEADER_WIDTH, paddingVertical: space.xs, overflow: 'hidden' },
   columnHeaders: { flexDirection: 'row', alignItems: 'flex-end' },
-  columnHeader: { width: GRID_COLUMN_WIDTH, flexShrink: 0, paddingHorizontal: 2 },
+  columnHeader: { width: GRID_COLUMN_WIDTH, paddingHorizontal: 2 },
   body: { borderTopColor: colors.rule, borderTopWidth: 1 },
   bodyContent: { flexDirection: 'row' },
   rowHeader: {

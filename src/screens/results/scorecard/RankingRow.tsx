@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Flag } from '../../../components/Flag';
 import { Text } from '../../../components/Text';
 import { colors, radius, space, type ColorName } from '../../../components/theme';
@@ -7,12 +7,16 @@ import { useFormat } from '../../../components/useFormat';
 import type { ResultRow } from '../../../types/results';
 import { useResultFormat } from '../useResultFormat';
 
+const MIN_WIDTH_FOR_LARGE_WINNER = 375;
+
 export function RankingRow({ row }: { row: ResultRow }) {
   const { entry, place, mean, voters, twelves, tieBreak } = row;
   const { t } = useTranslation('results');
   const format = useFormat();
   const { formatRowLabel } = useResultFormat();
+  const { width } = useWindowDimensions();
   const isWinner = place === 1;
+  const isLarge = isWinner && width >= MIN_WIDTH_FOR_LARGE_WINNER;
   const getColor = (color: ColorName) => (isWinner ? 'ground' : color);
   const counts = `${t('voters', { count: voters })} · ${t('twelves', { count: twelves })}`;
   const tieText =
@@ -34,9 +38,9 @@ export function RankingRow({ row }: { row: ResultRow }) {
       >
         {place}
       </Text>
-      <Flag code={entry.nationCode} width={isWinner ? 54 : undefined} />
+      <Flag code={entry.nationCode} width={isLarge ? 54 : undefined} />
       <View style={styles.label}>
-        <Text variant={isWinner ? 'lead' : 'strong'} color={getColor('text')}>
+        <Text variant={isLarge ? 'lead' : 'strong'} color={getColor('text')}>
           {entry.nationName}
         </Text>
         <Text variant="small" color={getColor('quiet')} numberOfLines={isWinner ? 2 : 1}>
@@ -51,7 +55,7 @@ export function RankingRow({ row }: { row: ResultRow }) {
           </Text>
         ) : null}
       </View>
-      <Text variant={isWinner ? 'headline' : 'title'} color={getColor('room')}>
+      <Text variant={isLarge ? 'headline' : 'title'} color={getColor('room')}>
         {format.mean(mean)}
       </Text>
     </View>

@@ -20,7 +20,7 @@ export function ScorecardFooter({ group, result }: ResultProps) {
           variant="secondary"
           compact
           onPress={openReveal}
-          style={styles.button}
+          style={styles.revealButton}
         />
       )}
       <Button
@@ -29,7 +29,7 @@ export function ScorecardFooter({ group, result }: ResultProps) {
         variant="room"
         compact
         onPress={openShare}
-        style={styles.button}
+        style={styles.shareButton}
       />
     </View>
   );
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.rule,
     borderTopWidth: 1,
   },
-  button: { flexGrow: 1, flexShrink: 1 },
+  revealButton: { flexGrow: 1, flexShrink: 1 },
+  shareButton: { flexGrow: 1 },
 });

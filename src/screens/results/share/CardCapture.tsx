@@ -23,6 +23,8 @@ export function CardCapture({ card, size, onComplete }: Props) {
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const [hasLayout, setHasLayout] = useState(false);
   const reportState = useEffectEvent(onComplete);
+  const { width, height } = CARD_DIMENSIONS[size];
+  const scale = 1 / PixelRatio.get();
 
   useEffect(() => {
     if (!hasLayout || !viewRef.current) return;
@@ -43,9 +45,9 @@ export function CardCapture({ card, size, onComplete }: Props) {
       testID="card-capture"
       collapsable={false}
       onLayout={() => setHasLayout(true)}
-      style={styles.container}
+      style={[styles.container, { width: width * scale, height: height * scale }]}
     >
-      <CanvasScale value={1 / PixelRatio.get()}>
+      <CanvasScale value={scale}>
         <Card card={card} size={size} />
       </CanvasScale>
     </View>
