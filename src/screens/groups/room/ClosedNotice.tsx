@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IDLE_HOURS_BEFORE_CLOSING } from '../../../../domain/groups/schemas';
 import { Notice } from '../../../components/Notice';
@@ -7,16 +6,13 @@ import type { RoomProps } from './types';
 
 interface Props extends RoomProps {
   offersReveal: boolean;
+  onReveal: () => void;
 }
 
-export function ClosedNotice({ room, group, entries, offersReveal }: Props) {
+export function ClosedNotice({ room, group, entries, offersReveal, onReveal }: Props) {
   const { t } = useTranslation('groups');
-  const navigation = useNavigation();
   const hasResult = useRanking(room, entries).length > 0;
-  const reveal = {
-    label: t('close.reveal'),
-    onPress: () => navigation.navigate('Reveal', { groupId: group.id }),
-  };
+  const revealAction = { label: t('close.reveal'), onPress: onReveal };
 
   return (
     <Notice
@@ -26,7 +22,7 @@ export function ClosedNotice({ room, group, entries, offersReveal }: Props) {
       message={t(`close.reason.${group.closedReason ?? 'host'}`, {
         hours: IDLE_HOURS_BEFORE_CLOSING,
       })}
-      action={offersReveal && hasResult ? reveal : undefined}
+      action={offersReveal && hasResult ? revealAction : undefined}
     />
   );
 }

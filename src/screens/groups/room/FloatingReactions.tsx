@@ -94,6 +94,6 @@ export const FloatingReactions = memo(function FloatingReactions({ room, scale =
 });
 
 const styles = StyleSheet.create({
-  layer: { overflow: 'hidden', pointerEvents: 'none' },
+  layer: { paddingHorizontal: space.xs, overflow: 'hidden', pointerEvents: 'none' },
   lanes: { flex: 1, marginBottom: space.s },
 });

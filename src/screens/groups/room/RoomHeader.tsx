@@ -13,9 +13,8 @@ import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useGroupTitle } from '../../../context/groups/hooks';
 import { useOwnScoreCount, useRoomState } from '../../../context/room/hooks';
+import { MIN_BIG_SCREEN_WIDTH } from '../../results/bigScreen/dimensions';
 import type { RoomProps } from './types';
-
-const BIG_SCREEN_FROM_WIDTH = 900;
 
 const STATUS_COLORS = {
   live: 'room',
@@ -82,7 +81,7 @@ export function RoomHeader({ offersShare, onInvite, ...parts }: Props) {
   const { group } = parts;
   const { t } = useTranslation(['groups', 'common']);
   const navigation = useNavigation();
-  const isWide = useWindowDimensions().width >= BIG_SCREEN_FROM_WIDTH;
+  const isWide = useWindowDimensions().width >= MIN_BIG_SCREEN_WIDTH;
 
   return (
     <Header

@@ -7,6 +7,7 @@ import { useLineUp } from '../../../context/catalogue/hooks';
 import { usePreference, useServices } from '../../../context/hooks';
 import { SignInAgainNotice } from '../../account/SignInAgainNotice';
 import { GroupScorecard } from '../../results/GroupScorecard';
+import { useResultNavigation } from '../../results/useResultNavigation';
 import { BoardTab } from './BoardTab';
 import { ClosedNotice } from './ClosedNotice';
 import { FloatingReactions } from './FloatingReactions';
@@ -23,8 +24,8 @@ import { useSelectedEntry } from './useSelectedEntry';
 
 function useKeepAwake(isOpen: boolean) {
   const { device } = useServices();
-  const isWanted = usePreference('keepAwake') && isOpen;
-  useEffect(() => (isWanted ? device.keepAwake() : undefined), [device, isWanted]);
+  const isEnabled = usePreference('keepAwake') && isOpen;
+  useEffect(() => (isEnabled ? device.keepAwake() : undefined), [device, isEnabled]);
 }
 
 interface Props extends Omit<RoomProps, 'entries'> {
@@ -35,6 +36,7 @@ interface Props extends Omit<RoomProps, 'entries'> {
 export function RoomView({ room, group, tab, onTab }: Props) {
   const { t } = useTranslation('groups');
   const { toasts } = useServices();
+  const { openReveal } = useResultNavigation(group.id);
   const parts = { room, group, entries: useLineUp(group.showId) };
   const [selected, select] = useSelectedEntry(parts);
   const [isInviting, setInviting] = useState(false);
@@ -44,7 +46,13 @@ export function RoomView({ room, group, tab, onTab }: Props) {
   const showsScorecard = !isOpen && tab === 'board';
   useKeepAwake(isOpen);
 
-  function react(emoji: Emoji) {
+  function watchReveal() {
+    // The reveal pops back to this screen, which must then show the scorecard.
+    openBoard();
+    openReveal();
+  }
+
+  function sendReaction(emoji: Emoji) {
     const outcome = room.react(emoji, group.onStageEntryId ?? selected?.id);
     if (outcome === 'offline') toasts.show(t('reactions.offline'));
   }
@@ -62,14 +70,16 @@ export function RoomView({ room, group, tab, onTab }: Props) {
           <RoomHeader {...parts} offersShare={!isOpen && !showsScorecard} onInvite={invite} />
           <RoomTabs room={room} isOpen={isOpen} value={tab} onChange={onTab} />
           <SignInAgainNotice banner />
-          {!isOpen && <ClosedNotice {...parts} offersReveal={!showsScorecard} />}
+          {!isOpen && (
+            <ClosedNotice {...parts} offersReveal={!showsScorecard} onReveal={watchReveal} />
+          )}
           {!isOpen && <LateScores {...parts} />}
         </>
       }
       dock={
         (isOpen || pad) && (
           <>
-            {isOpen && <ReactionBar onReact={react} />}
+            {isOpen && <ReactionBar onReact={sendReaction} />}
             {pad}
           </>
         )

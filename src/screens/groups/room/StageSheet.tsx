@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EntryRow } from '../../../components/EntryRow';
+import { EntryList } from '../../../components/scoring/EntryList';
 import { Sheet } from '../../../components/Sheet';
 import type { LabelledEntry } from '../../../types/entry';
 
@@ -18,6 +19,7 @@ export function StageSheet({ entries, onStage, onChoose, onClose }: Props) {
       visible
       title={t('stage.promptTitle')}
       padded={false}
+      scrollable={false}
       onClose={onClose}
       footer={
         onStage && (
@@ -25,9 +27,11 @@ export function StageSheet({ entries, onStage, onChoose, onClose }: Props) {
         )
       }
     >
-      {entries.map(entry => (
-        <EntryRow key={entry.id} entry={entry} selected={entry === onStage} onPress={onChoose} />
-      ))}
+      <EntryList selectedIndex={onStage ? entries.indexOf(onStage) : 0}>
+        {entries.map(entry => (
+          <EntryRow key={entry.id} entry={entry} selected={entry === onStage} onPress={onChoose} />
+        ))}
+      </EntryList>
     </Sheet>
   );
 }
