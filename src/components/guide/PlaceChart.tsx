@@ -10,6 +10,7 @@ import { colors, fonts, space } from '../theme';
 
 const HEIGHT = 190;
 const USUAL_FINALISTS = 26;
+const MAX_YEARS_WITH_LARGE_DOTS = 30;
 
 const theme = {
   background: colors.panel,
@@ -25,6 +26,8 @@ export function PlaceChart({ places }: { places: PlaceInYear[] }) {
   const { t } = useTranslation('guide');
   const [width, setWidth] = useState(0);
   const lastPlace = Math.max(USUAL_FINALISTS, ...places.map(({ place }) => place ?? 1));
+  const hasGaps = places.some(({ place }) => place === null);
+  const dotRadius = places.length > MAX_YEARS_WITH_LARGE_DOTS ? 2.25 : 3.5;
   // The chart puts the greatest value on top, so it plots how far each place is below first.
   const data = places.map(({ year, place }) => ({
     year: String(year),
@@ -63,16 +66,18 @@ export function PlaceChart({ places }: { places: PlaceInYear[] }) {
                 key={dataIndex}
                 cx={x}
                 cy={y}
-                r={value === 0 ? 4.5 : 2.25}
+                r={value === 0 ? 4.5 : dotRadius}
                 fill={value === 0 ? colors.mine : colors.text}
               />
             )}
           />
         )}
       </View>
-      <Text variant="small" color="quiet">
-        {t('nation.chartHint')}
-      </Text>
+      {hasGaps && (
+        <Text variant="small" color="quiet">
+          {t('nation.chartHint')}
+        </Text>
+      )}
     </Panel>
   );
 }

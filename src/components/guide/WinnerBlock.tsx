@@ -23,9 +23,14 @@ export function WinnerBlock({ entry, onPress }: { entry: LabelledEntry; onPress:
         <Text variant="lead" color="ground">
           {entry.nationName}
         </Text>
-        <Text variant="small" color="ground" numberOfLines={2}>
-          {entry.song} · {entry.artistName}
-        </Text>
+        <View style={styles.songAndArtist}>
+          <Text variant="smallStrong" color="ground">
+            {entry.song}
+          </Text>
+          <Text variant="small" color="ground">
+            {entry.artistName}
+          </Text>
+        </View>
       </View>
       {points !== null && (
         <Text variant="headline" color="ground">
@@ -41,12 +46,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    marginHorizontal: space.m,
+    marginHorizontal: space.l,
     marginTop: space.s,
     padding: space.m,
     backgroundColor: colors.mine,
     borderRadius: radius.l,
   },
   words: { flex: 1 },
+  songAndArtist: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   kicker: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

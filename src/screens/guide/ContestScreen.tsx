@@ -44,6 +44,7 @@ export function ContestScreen({ route }: ScreenProps<'Contest'>) {
       contest={contest}
       subtitle={show && `${labels.show(show)} · ${format.date(show.date)}`}
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
+      selectedTab={tab}
     >
       {show && shows.length > 1 && (
         <View style={styles.shows}>
@@ -61,5 +62,5 @@ export function ContestScreen({ route }: ScreenProps<'Contest'>) {
 }
 
 const styles = StyleSheet.create({
-  shows: { paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: space.s },
+  shows: { paddingHorizontal: space.l, paddingTop: space.m, paddingBottom: space.s },
 });

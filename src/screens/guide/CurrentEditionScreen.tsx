@@ -28,6 +28,7 @@ export function CurrentEditionScreen() {
       contest={contest}
       subtitle={t('contest.current')}
       facts={show && <ShowDates shows={shows} />}
+      selectedTab={showId}
       tabs={
         show && (
           <Tabs

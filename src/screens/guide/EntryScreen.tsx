@@ -33,6 +33,11 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>) {
   const outcome = outcomeOf(catalogue, entry);
   const won = outcome === 'winner';
   const place = entry.place && format.ordinal(entry.place);
+  const figures = [
+    { label: t('entry.place'), value: place, highlighted: won },
+    { label: t('entry.points'), value: entry.points },
+    { label: t('entry.runningOrder'), value: entry.runningOrder },
+  ];
 
   return (
     <Screen
@@ -57,14 +62,7 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>) {
           <Badge label={t(`outcome.${outcome}`)} color={OUTCOME_COLORS[outcome]} filled={won} />
         }
       />
-      <Figures
-        columns={3}
-        figures={[
-          { label: t('entry.place'), value: place, highlighted: won },
-          { label: t('entry.points'), value: entry.points },
-          { label: t('entry.runningOrder'), value: entry.runningOrder },
-        ]}
-      />
+      {figures.some(({ value }) => value !== null) && <Figures columns={3} figures={figures} />}
       <EntryVideos entry={entry} />
       <EntryLinks entry={entry} />
     </Screen>

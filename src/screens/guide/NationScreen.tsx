@@ -26,6 +26,7 @@ export function NationScreen({ route }: ScreenProps<'Nation'>) {
       title={labels.nation(code)}
       intro={<NationRecord code={code} />}
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
+      selectedTab={tab}
     >
       {tab === 'entries' && <NationSongs code={code} />}
       {tab === 'artists' && <NationArtists code={code} />}

@@ -69,7 +69,7 @@ function Playback({ entry, video }: { entry: Entry; video: Video }) {
       <View style={styles.details}>
         <Marquee title={title} subtitle={entry.artistName} />
         <Button {...openExternally} variant="secondary" icon="open-in-new" />
-        <EntryLinks entry={entry} />
+        <EntryLinks entry={entry} includeSelf />
       </View>
     </>
   );

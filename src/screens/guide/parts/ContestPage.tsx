@@ -19,11 +19,12 @@ interface Props {
   /** Goes under the venue. */
   facts?: ReactNode;
   tabs: ReactNode;
+  selectedTab: string;
   children: ReactNode;
 }
 
 /** What Contest Detail and Current Edition share: the picture, the host and the way into scoring. */
-export function ContestPage({ contest, subtitle, facts, tabs, children }: Props) {
+export function ContestPage({ contest, subtitle, facts, tabs, selectedTab, children }: Props) {
   const { t } = useTranslation('guide');
   const navigation = useNavigation();
   const labels = useLabels();
@@ -67,6 +68,7 @@ export function ContestPage({ contest, subtitle, facts, tabs, children }: Props)
         </>
       }
       tabs={tabs}
+      selectedTab={selectedTab}
     >
       {children}
     </DetailPage>

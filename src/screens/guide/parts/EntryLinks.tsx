@@ -8,14 +8,22 @@ import { useCatalogue, useLabels } from '../../../context/catalogue/hooks';
 import { PlaceAndPoints } from './ShowResult';
 import { useLinks } from './useLinks';
 
-/** Where an entry leads: its artist, nation and contest, and the same song in its other show. */
-export function EntryLinks({ entry }: { entry: Entry }) {
+interface Props {
+  entry: Entry;
+  /** Adds a link to `entry` itself, for screens other than Entry Detail. */
+  includeSelf?: boolean;
+}
+
+/** Links to the artist, nation and contest of `entry`, and to the same song in other shows. */
+export function EntryLinks({ entry, includeSelf }: Props) {
   const { t } = useTranslation('guide');
   const catalogue = useCatalogue();
   const labels = useLabels();
   const links = useLinks();
   const contest = catalogue.contest(entry.year);
-  const otherShows = catalogue.entriesOfSong(entry).filter(other => other.id !== entry.id);
+  const linkedEntries = catalogue
+    .entriesOfSong(entry)
+    .filter(({ id }) => includeSelf || id !== entry.id);
 
   return (
     <Panel rows>
@@ -39,14 +47,14 @@ export function EntryLinks({ entry }: { entry: Entry }) {
           onPress={() => links.contest(contest.year)}
         />
       )}
-      {otherShows.map(other => (
+      {linkedEntries.map(linkedEntry => (
         <ListRow
-          key={other.id}
+          key={linkedEntry.id}
           icon="podium"
-          title={labels.showOfYear(other.showId)}
-          subtitle={t(`outcome.${outcomeOf(catalogue, other)}`)}
-          trailing={<PlaceAndPoints entry={other} />}
-          onPress={() => links.entry(other)}
+          title={labels.showOfYear(linkedEntry.showId)}
+          subtitle={t(`outcome.${outcomeOf(catalogue, linkedEntry)}`)}
+          trailing={<PlaceAndPoints entry={linkedEntry} />}
+          onPress={() => links.entry(linkedEntry)}
         />
       ))}
     </Panel>
