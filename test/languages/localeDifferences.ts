@@ -1,5 +1,5 @@
-import difference from 'lodash/difference';
-import uniq from 'lodash/uniq';
+import difference from 'lodash/difference.js';
+import uniq from 'lodash/uniq.js';
 import { getLocaleTag } from '../../domain/languages';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;

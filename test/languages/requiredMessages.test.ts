@@ -1,4 +1,4 @@
-import get from 'lodash/get';
+import get from 'lodash/get.js';
 import { expect, test } from 'vitest';
 import { messages } from '../../assets/locales/en';
 
