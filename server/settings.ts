@@ -20,7 +20,10 @@ const fingerprintSchema = z
 
 const databaseUrlSchema = z
   .string()
-  .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database');
+  .regex(
+    /^postgres(ql)?:\/\/[^/]*\/[^?]/,
+    'must look like postgres://user:password@host:5432/database',
+  );
 
 /** All that the operator's commands need. The defaults are those of a developer's computer. */
 export const storageSchema = z.object({

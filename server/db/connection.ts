@@ -5,12 +5,16 @@ import { CONNECT_TIMEOUT_MS } from './pool';
 
 const EXAMPLE = '  DATABASE_URL=postgres://user:password@127.0.0.1:5432/sofajury';
 
-function explain(error: unknown, { host, port, user }: Client): string {
+/** pg's message when the server asks for a password and DATABASE_URL has none. */
+const MISSING_PASSWORD_MESSAGE = /client password must be a/;
+
+function describeConnectionError(error: unknown, { host, port, user }: Client): string {
   if (isDatabaseFault(error) && !(error instanceof DatabaseError)) {
     return `PostgreSQL cannot be reached at ${host}:${port}.
 Start it, or give its address in the environment or in .env:`;
   }
-  const reason = error instanceof Error ? error.message : String(error);
+  const message = error instanceof Error ? error.message : String(error);
+  const reason = MISSING_PASSWORD_MESSAGE.test(message) ? 'a password is required' : message;
   return `PostgreSQL at ${host}:${port} refused the login as "${user}" (${reason}).
 Give a user, password and database that it accepts, in the environment or in .env:`;
 }
@@ -38,7 +42,9 @@ export async function withConnection<Result>(
   client.on('error', () => {});
   try {
     await client.connect().catch((error: unknown) => {
-      throw new SetupError(`${explain(error, client)}\n${EXAMPLE}`, { cause: error });
+      throw new SetupError(`${describeConnectionError(error, client)}\n${EXAMPLE}`, {
+        cause: error,
+      });
     });
     return await work(client);
   } finally {

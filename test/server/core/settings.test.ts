@@ -25,6 +25,7 @@ test('names every missing setting at once, and takes a blank one as missing', ()
 });
 
 test.each([
+  ['DATABASE_URL', 'postgres://anna:secret@127.0.0.1:5432/'],
   ['PUBLIC_URL', 'sofajury.example'],
   ['PUBLIC_URL', 'https://example.com/jury'],
   ['TRUST_PROXY', 'true'],

@@ -18,7 +18,7 @@ beforeEach(async () => {
   handledSockets = [];
   settings = settingsFromEnvironment({
     ...localEnvironment(await freePort(), 'smtp://unused.example'),
-    DATABASE_URL: 'postgres://unused.example',
+    DATABASE_URL: 'postgres://unused.example/unused',
   });
   app = createApp(settings);
   app.addHook('preHandler', async request => void handledSockets.push(request.socket));
