@@ -16,9 +16,9 @@ export function siblingDatabase(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-async function exists(databaseUrl: string): Promise<boolean> {
+async function hasDatabase(databaseUrl: string): Promise<boolean> {
   try {
-    return await withConnection(databaseUrl, async () => true);
+    return await withConnection(databaseUrl, () => Promise.resolve(true));
   } catch (error) {
     const cause = error instanceof SetupError ? error.cause : undefined;
     if (cause instanceof DatabaseError && cause.code === NO_SUCH_DATABASE) return false;
@@ -27,7 +27,7 @@ async function exists(databaseUrl: string): Promise<boolean> {
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  if (await exists(databaseUrl)) return;
+  if (await hasDatabase(databaseUrl)) return;
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   await withConnection(siblingDatabase(databaseUrl, 'postgres'), client =>
     client.query(`CREATE DATABASE ${escapeIdentifier(name)}`).catch((error: Error) => {

@@ -13,7 +13,7 @@ async function fetchJson(url: string, init?: RequestInit): Promise<unknown> {
 }
 
 async function readInbox(serverUrl: string, email: string) {
-  const query = new URLSearchParams({ to: emailSchema.parse(email) });
+  const query = new URLSearchParams({ to: emailSchema.parse(email) }).toString();
   const messages = await fetchJson(`${serverUrl}${INBOX_PATH}/messages?${query}`);
   return inboxSchema.parse(messages)[0]?.code;
 }

@@ -13,8 +13,12 @@ import { STORES_PATH } from './stores/phoneSettings';
 const DEFAULT_PACKS = ['../shared/packs/media'].filter(existsSync);
 
 const packsSchema = commaSeparated
-  .transform(folders => folders.filter(folder => folder !== 'none'))
-  .pipe(z.array(z.string().refine(existsSync, { error: issue => `no folder ${issue.input}` })));
+  .transform(paths => paths.filter(path => path !== 'none'))
+  .pipe(
+    z.array(
+      z.string().refine(existsSync, { error: issue => `no directory ${String(issue.input)}` }),
+    ),
+  );
 
 const devSchema = storageSchema.extend({
   HOST: z.enum(['127.0.0.1', '0.0.0.0']).default('127.0.0.1'),

@@ -60,13 +60,14 @@ export async function startStack(options: StackOptions) {
   const localStores = await startLocalStores({ serverUrl: url, clock, stateDir });
   const stores = options.stores ?? localStores.stores;
 
-  async function addStandInRoutes(app: App) {
+  function addStandInRoutes(app: App) {
     // HOST may open the API to a phone on the Wi-Fi, but never the stand-ins.
-    app.addHook('onRequest', async ({ socket }) => {
+    app.addHook('onRequest', ({ socket }, _reply, done) => {
       if (!LOOPBACK.test(socket.remoteAddress ?? '')) throw new Refusal('not_found');
+      done();
     });
     addInboxPage(app, mailbox);
-    app.register(async (scope: App) => localStores.routes(scope), { prefix: STORES_PATH });
+    app.register((scope: App) => localStores.routes(scope), { prefix: STORES_PATH });
   }
 
   async function start() {

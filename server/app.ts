@@ -93,7 +93,7 @@ export async function buildServer(parts: ServerParts) {
   const features = FEATURES.map(createFeature => createFeature(context));
   app.register((api: App) => addApiRoutes(api, features), { prefix: API_PREFIX });
   for (const feature of features) app.register(async (scope: App) => feature.root?.(scope));
-  app.register(async (scope: App) => serveBrowserApp(scope, parts.webDir));
+  app.register((scope: App) => serveBrowserApp(scope, parts.webDir));
 
   app.addHook('preClose', async () => {
     await jobs.stop();

@@ -42,8 +42,9 @@ export function createApp(settings: Settings, redis?: Redis, logStream?: LogStre
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendRefusal);
-  app.addHook('preValidation', async ({ params, query, body }) => {
+  app.addHook('preValidation', ({ params, query, body }, _reply, done) => {
     refuseUnstorable([params, query, body]);
+    done();
   });
   limitPipelining(app);
   limitUnsentBodies(app);
