@@ -36,8 +36,11 @@ export const CLEARED_SCORE = 0;
 export type ScoreRow = [seat: number, entryKey: EntryKey, value: number, revision: number];
 export type ReactionRow = [seat: number, emojiIndex: number];
 
+/** A client refreshes its catalogue when `catalogueVersion` differs from that of its last join. */
+export type JoinResponse = RoomSnapshot & { catalogueVersion?: number };
+
 export interface ClientEvents {
-  join: (event: z.infer<typeof joinEventSchema>, ack: Ack<RoomSnapshot>) => void;
+  join: (event: z.infer<typeof joinEventSchema>, ack: Ack<JoinResponse>) => void;
   /** Answered after the commit, with the score that stands: a newer one, if this was stale. */
   score: (event: ScoreEvent, ack: Ack<Omit<OwnScore, 'entryId'>>) => void;
   reaction: (event: ReactionEvent, ack?: Ack<null>) => void;

@@ -1,37 +1,46 @@
 import { MINUTE_MS } from '../../domain/time';
 import type { ServerContext } from '../context';
 
-/**
- * Returns the function that keeps a group from closing as idle. It writes at most once a minute
- * for each group, and never fails its caller.
- */
+const WRITE_INTERVAL_MS = MINUTE_MS;
+
+// SKIP LOCKED, because reading a room must not wait for its lock.
+const UPDATE_ACTIVE_AT = `
+  UPDATE groups SET active_at = $2 WHERE id = (
+    SELECT id FROM groups
+    WHERE id = $1 AND closed_at IS NULL AND active_at < $2::timestamptz - interval '1 minute'
+    FOR NO KEY UPDATE SKIP LOCKED
+  )`;
+
+/** Keeps `groups.active_at`, which decides when a group closes as idle, to within a minute or two. */
 export function createActivityLog({ pool, clock, log }: ServerContext) {
-  const notedThisMinute = new Set<string>();
-  let minuteEndsAt = 0;
+  const nextWriteTimes = new Map<string, number>();
+  let nextCleanupAt = 0;
 
-  return async function noteActivity(groupId: string): Promise<void> {
+  /** Suppresses writes for `groupId` for `WRITE_INTERVAL_MS`, as `active_at` has just been set. */
+  function markRecorded(groupId: string) {
+    const now = clock.now().getTime();
+    nextWriteTimes.set(groupId, now + WRITE_INTERVAL_MS);
+    if (now < nextCleanupAt) return;
+    nextCleanupAt = now + WRITE_INTERVAL_MS;
+    for (const [id, time] of nextWriteTimes) if (time <= now) nextWriteTimes.delete(id);
+  }
+
+  /** Never rejects. After a failure, the next call for `groupId` writes again. */
+  async function recordActivity(groupId: string): Promise<void> {
     const now = clock.now();
-    if (now.getTime() >= minuteEndsAt) {
-      notedThisMinute.clear();
-      minuteEndsAt = now.getTime() + MINUTE_MS;
-    }
-    if (notedThisMinute.has(groupId)) return;
-    notedThisMinute.add(groupId);
-
+    if (now.getTime() < (nextWriteTimes.get(groupId) ?? 0)) return;
+    markRecorded(groupId);
     try {
-      // Reading a room must not wait for its lock. Scores record their own activity.
       await pool.query({
-        name: 'note-group-activity',
-        text: `UPDATE groups SET active_at = $2 WHERE id = (
-                 SELECT id FROM groups
-                 WHERE id = $1 AND closed_at IS NULL
-                   AND active_at < $2::timestamptz - interval '1 minute'
-                 FOR NO KEY UPDATE SKIP LOCKED
-               )`,
+        name: 'update-active-at',
+        text: UPDATE_ACTIVE_AT,
         values: [groupId, now],
       });
     } catch (error) {
+      nextWriteTimes.delete(groupId);
       log.warn({ err: error }, "could not record a group's activity");
     }
-  };
+  }
+
+  return { markRecorded, recordActivity };
 }

@@ -11,8 +11,8 @@ import { REACTIONS, READS, SCORES } from './limits';
 import { createHub } from './live/hub';
 import { createReactionCounts } from './reactionCounts';
 import { createScoreBatcher } from './scores/batcher';
-import { readSnapshot } from './snapshot';
-import { findMember, readState, requireMember, requireOpen } from './state';
+import { createSnapshotReader } from './snapshot';
+import { createStateLoader, findMember, requireMember, requireOpen } from './state';
 
 /** A disqualified entry can still be scored. A withdrawn one cannot. */
 function scorableIn(catalogue: Catalogue, entryId: string) {
@@ -25,8 +25,13 @@ export function createGroupService(context: ServerContext) {
   const { pool, clock, limiter, catalogue } = context;
   const reactionCounts = createReactionCounts(context);
   const hub = createHub(context, groupId => void reactionCounts.saveGroup(groupId));
-  const batcher = createScoreBatcher(context, hub.announce);
-  const noteActivity = createActivityLog(context);
+  const readSnapshot = createSnapshotReader(context);
+  const loadState = createStateLoader(pool);
+  const activity = createActivityLog(context);
+  const batcher = createScoreBatcher(context, hub.getDelays, update => {
+    activity.markRecorded(update.groupId);
+    hub.announce(update);
+  });
 
   async function findEntry(entryId: string) {
     return (
@@ -39,7 +44,7 @@ export function createGroupService(context: ServerContext) {
     const known = hub.rooms.get(groupId)?.state();
     if (known && findMember(known, userId)) return known;
     await limiter.take(READS, userId);
-    return readState(pool, groupId);
+    return loadState(groupId);
   }
 
   return {
@@ -50,8 +55,8 @@ export function createGroupService(context: ServerContext) {
     stateFor,
 
     async snapshot(groupId: string, userId: string): Promise<RoomSnapshot> {
-      const snapshot = await readSnapshot(pool, catalogue.current(), groupId, userId);
-      if (snapshot.group.state === 'open') await noteActivity(groupId);
+      const snapshot = await readSnapshot(groupId, userId);
+      if (snapshot.group.state === 'open') await activity.recordActivity(groupId);
       return { ...snapshot, present: hub.presentIn(groupId) };
     },
 
@@ -75,7 +80,7 @@ export function createGroupService(context: ServerContext) {
       hub.announce({ kind: 'reaction', groupId, reaction: [seat, EMOJI.indexOf(emoji)] });
       const about = entryId ?? state.group.onStageEntryId;
       if (about) reactionCounts.add({ groupId, entryId: about, emoji, count: 1 });
-      await noteActivity(groupId);
+      await activity.recordActivity(groupId);
     },
 
     async close() {

@@ -3,6 +3,7 @@ import {
   reactionEventSchema,
   scoreEventSchema,
   type ClientEvents,
+  type JoinResponse,
 } from '../../domain/groups/events';
 import { Refusal } from '../../domain/refusals';
 import { rateLimited } from '../cluster/limiter';
@@ -17,18 +18,22 @@ type Acknowledge = (answer?: unknown) => void;
 
 const isAcknowledge = (value: unknown): value is Acknowledge => typeof value === 'function';
 
-export function addSocketEvents({ limiter, log }: ServerContext, groups: GroupService) {
+export function addSocketEvents({ catalogue, limiter, log }: ServerContext, groups: GroupService) {
   const { io, rooms, floodWaitMs } = groups.hub;
 
-  async function join(socket: MemberSocket, groupId: string) {
+  async function joinRoom(socket: MemberSocket, groupId: string): Promise<JoinResponse> {
     const { userId } = socket.data;
     await limiter.take(READS, userId);
     const state = await groups.stateFor(groupId, userId);
     if (socket.disconnected) throw new Refusal('unavailable');
-    // The socket hears the room before its snapshot is read, so no change falls between the two.
+    // The socket subscribes before its snapshot is read, so no change is lost between the two.
     rooms.enter(socket, state);
     try {
-      return await groups.snapshot(groupId, userId);
+      const [snapshot, { changedAt }] = await Promise.all([
+        groups.snapshot(groupId, userId),
+        catalogue.latestVersion(),
+      ]);
+      return { ...snapshot, catalogueVersion: changedAt };
     } catch (error) {
       if (socket.rooms.has(groupId)) rooms.leave(socket);
       throw error;
@@ -42,7 +47,7 @@ export function addSocketEvents({ limiter, log }: ServerContext, groups: GroupSe
       case 'pulse':
         return null;
       case 'join':
-        return join(socket, parseInput(joinEventSchema, input).groupId);
+        return joinRoom(socket, parseInput(joinEventSchema, input).groupId);
       case 'score':
         return groups.score(socket.data.userId, parseInput(scoreEventSchema, input), socket.id);
       case 'reaction':

@@ -1,5 +1,6 @@
 import type { Group, Member } from '../../domain/groups/schemas';
 import { Refusal } from '../../domain/refusals';
+import { createBatchLoader } from '../db/batchLoader';
 import type { Queryable } from '../db/pool';
 
 export interface SeatedUser extends Member {
@@ -44,6 +45,24 @@ export async function readState(db: Queryable, groupId: string): Promise<GroupSt
   });
   if (!rows[0]) throw new Refusal('group_unknown');
   return rows[0];
+}
+
+/** Returns a batched `readState`, for reads outside a transaction. */
+export function createStateLoader(pool: Queryable) {
+  const loadRow = createBatchLoader(async (groupIds: readonly string[]) => {
+    const { rows } = await pool.query<GroupState>(
+      `SELECT ${STATE_COLUMNS} FROM groups g WHERE g.id = ANY($1)`,
+      [groupIds],
+    );
+    const statesById = new Map(rows.map(state => [state.group.id, state]));
+    return groupIds.map(groupId => statesById.get(groupId));
+  });
+
+  return async function loadState(groupId: string): Promise<GroupState> {
+    const state = await loadRow(groupId);
+    if (!state) throw new Refusal('group_unknown');
+    return state;
+  };
 }
 
 /** Members as other members may see them. */

@@ -17,11 +17,16 @@ const GROUPS_AHEAD = `
   JOIN groups g ON g.id = heard.id::uuid AND g.revision > heard.revision::int`;
 
 /**
- * News is lost when a process dies between its commit and its announcement, when Redis drops, and
- * when an operator's command makes the change. Clients trust an unbroken socket, so each room's
- * revision is checked against the database here, and what it missed is sent late.
+ * A room misses an update when a process exits between commit and broadcast, when Redis is down, and
+ * when an operator's command makes the change. Clients on a connected socket do not refetch, so each
+ * room's revision is compared with the database's, and missed updates are sent late. `onState` is
+ * called with the current state of each group that was behind.
  */
-export function startAudit({ pool, log }: ServerContext, rooms: Rooms) {
+export function startAudit(
+  { pool, log }: ServerContext,
+  rooms: Rooms,
+  onState: (state: GroupState) => void,
+) {
   let running: Promise<void> | undefined;
 
   async function audit(open: Room[]) {
@@ -32,7 +37,10 @@ export function startAudit({ pool, log }: ServerContext, rooms: Rooms) {
       text: GROUPS_AHEAD,
       values: [heard],
     });
-    for (const { scores, ...state } of rows) byGroup.get(state.group.id)?.catchUp(state, scores);
+    for (const { scores, ...state } of rows) {
+      byGroup.get(state.group.id)?.catchUp(state, scores);
+      onState(state);
+    }
   }
 
   const timer = setInterval(() => {

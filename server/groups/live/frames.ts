@@ -1,49 +1,59 @@
 import type { ReactionRow, ScoreRow } from '../../../domain/groups/events';
+import type { BatchingDelays } from './delays';
 
-// Writing a frame to each member is most of a server's work, so a room sends few and full ones.
-const SCORE_FRAME_GAP_MS = 125;
-const REACTION_WAIT_MS = 250;
+type SendFrame = (rows: ScoreRow[], reactions: ReactionRow[]) => void;
 
 /**
- * Gathers a room's rows and reactions into frames. A score goes at once in a quiet room, and
- * reactions ride with a score if one comes in time.
+ * Flushes the frame buffers of all rooms from one timer. Frames written back to back cost much
+ * less CPU time than frames that each wake the event loop.
  */
-export function createFrames(send: (rows: ScoreRow[], reactions: ReactionRow[]) => void) {
-  let rows: ScoreRow[] = [];
-  let reactions: ReactionRow[] = [];
+export function createFrameScheduler(getDelays: () => BatchingDelays) {
+  const dueTimes = new Map<() => void, number>();
   let timer: NodeJS.Timeout | undefined;
-  let dueAt = Infinity;
-  let sentAt = -Infinity;
 
-  function flush() {
-    clearTimeout(timer);
-    dueAt = Infinity;
-    if (rows.length + reactions.length === 0) return;
-    sentAt = performance.now();
-    const frame = [rows, reactions] as const;
-    rows = [];
-    reactions = [];
-    send(...frame);
+  function startTimer() {
+    timer ??= setTimeout(flushDueBuffers, getDelays().flushIntervalMs);
   }
 
-  function flushBy(time: number) {
-    if (time >= dueAt) return;
-    const waitMs = time - performance.now();
-    if (waitMs <= 0) return flush();
-    clearTimeout(timer);
-    dueAt = time;
-    timer = setTimeout(flush, Math.ceil(waitMs));
+  function flushDueBuffers() {
+    timer = undefined;
+    // Started before flushing, so that the time spent writing does not lengthen the interval.
+    if (dueTimes.size > 0) startTimer();
+    const now = performance.now();
+    for (const [flush, dueAt] of dueTimes) if (dueAt <= now) flush();
   }
 
-  return {
-    flush,
-    addRows(changed: ScoreRow[]) {
-      rows.push(...changed);
-      flushBy(sentAt + SCORE_FRAME_GAP_MS);
-    },
-    addReaction(reaction: ReactionRow) {
-      reactions.push(reaction);
-      flushBy(performance.now() + REACTION_WAIT_MS);
-    },
-  };
+  /** Buffers one room's score rows and reactions. Whichever is due first takes the rest along. */
+  function createBuffer(sendFrame: SendFrame) {
+    const rows: ScoreRow[] = [];
+    const reactions: ReactionRow[] = [];
+
+    function flush() {
+      dueTimes.delete(flush);
+      if (rows.length + reactions.length > 0) sendFrame(rows.splice(0), reactions.splice(0));
+    }
+
+    function scheduleFlush(delayMs: number) {
+      const dueAt = performance.now() + delayMs;
+      if (dueAt < (dueTimes.get(flush) ?? Infinity)) dueTimes.set(flush, dueAt);
+      startTimer();
+    }
+
+    return {
+      flush,
+      /** `ageMs` is how long the oldest of `changedRows` has already waited for its commit. */
+      addRows(changedRows: ScoreRow[], ageMs: number) {
+        rows.push(...changedRows);
+        scheduleFlush(getDelays().scoreDelayMs - ageMs);
+      },
+      addReaction(reaction: ReactionRow) {
+        reactions.push(reaction);
+        scheduleFlush(getDelays().reactionDelayMs);
+      },
+    };
+  }
+
+  return { createBuffer };
 }
+
+export type FrameScheduler = ReturnType<typeof createFrameScheduler>;

@@ -2,7 +2,10 @@ import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
 import { SECOND_MS } from '../../../domain/time';
 import type { ServerContext } from '../../context';
+import type { GroupState } from '../state';
 import { startAudit } from './audit';
+import { getBatchingDelays } from './delays';
+import { createFrameScheduler } from './frames';
 import { createGuard, MAX_FRAME_BYTES } from './guard';
 import type { News } from './news';
 import { connectPeers } from './peers';
@@ -26,15 +29,21 @@ export function createHub(context: ServerContext, onClosed: (groupId: string) =>
   const guard = createGuard();
   const socketsOf = requireSignIn(io, context);
   const peers = context.redis && connectPeers(io, context.redis);
-  const rooms = createRooms(io, context.catalogue.current, groupId =>
+  const getDelays = () => getBatchingDelays(io.sockets.sockets.size);
+  const frameScheduler = createFrameScheduler(getDelays);
+  const rooms = createRooms(io, context.catalogue.current, frameScheduler, groupId =>
     presence.seatsChanged(groupId),
   );
   const presence = createPresence(rooms, peers);
-  const stopAudit = startAudit(context, rooms);
+  const stopAudit = startAudit(context, rooms, notifyIfClosed);
+
+  function notifyIfClosed({ group }: GroupState) {
+    if (group.state === 'closed') onClosed(group.id);
+  }
 
   function hear(news: News) {
     rooms.get(news.groupId)?.hear(news);
-    if (news.kind === 'state' && news.state.group.state === 'closed') onClosed(news.groupId);
+    if (news.kind === 'state') notifyIfClosed(news.state);
   }
 
   io.on('news', batch => batch.forEach(hear));
@@ -45,6 +54,7 @@ export function createHub(context: ServerContext, onClosed: (groupId: string) =>
     rooms,
     socketsOf,
     floodWaitMs: guard.floodWaitMs,
+    getDelays,
     presentIn: presence.seatsIn,
 
     announce(news: News) {

@@ -11,7 +11,8 @@ export interface ChangedScore extends OwnScore {
 /** What a process tells a group's rooms, on every process. Changes are told after their commit. */
 export type News = { groupId: string } & (
   | { kind: 'state'; state: GroupState }
-  | { kind: 'scores'; revision: number; scores: ChangedScore[] }
+  /** `ageMs` is the time from the arrival of the oldest score to the commit. */
+  | { kind: 'scores'; revision: number; scores: ChangedScore[]; ageMs: number }
   | { kind: 'reaction'; reaction: ReactionRow }
 );
 

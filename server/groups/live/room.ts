@@ -3,7 +3,7 @@ import { HIDDEN_SCORE } from '../../../domain/board';
 import type { Catalogue } from '../../../domain/catalogue/catalogue';
 import { CLEARED_SCORE, type ReactionRow, type ScoreRow } from '../../../domain/groups/events';
 import { hidesScores, publicMembers, whyNoSeat, type GroupState } from '../state';
-import { createFrames } from './frames';
+import type { FrameScheduler } from './frames';
 import type { ChangedScore, News } from './news';
 import { trackRevisions } from './revisions';
 import type { MemberSocket, SocketServer } from './sockets';
@@ -11,6 +11,7 @@ import type { MemberSocket, SocketServer } from './sockets';
 export interface RoomParts {
   io: SocketServer;
   catalogue: () => Catalogue;
+  frameScheduler: FrameScheduler;
   /** Takes a socket out of its room. */
   leave(socket: MemberSocket): void;
 }
@@ -30,12 +31,15 @@ function hadPasserBy(before: GroupState, after: GroupState): boolean {
 }
 
 /** The sockets that one process has in a group. It turns news into the events that each may get. */
-export function createRoom({ io, catalogue, leave }: RoomParts, initial: GroupState) {
+export function createRoom(
+  { io, catalogue, frameScheduler, leave }: RoomParts,
+  initial: GroupState,
+) {
   const groupId = initial.group.id;
   const seats = new Map<MemberSocket, number>();
   const everyone = io.local.to(groupId);
   const revisions = trackRevisions(initial.revision);
-  const frames = createFrames(sendFrame);
+  const frames = frameScheduler.createBuffer(sendFrame);
   let state = initial;
 
   function sendHiddenFrame(rows: ScoreRow[], reactions: ReactionRow[]) {
@@ -58,8 +62,8 @@ export function createRoom({ io, catalogue, leave }: RoomParts, initial: GroupSt
     }
   }
 
-  /** Fails if another process has seen an import first. The audit then brings the scores again. */
-  function showScores(scores: ChangedScore[], revision: number): boolean {
+  /** Returns false if an entry is not yet in this process's catalogue. The audit then retries. */
+  function broadcastScores(scores: ChangedScore[], revision: number, ageMs = 0): boolean {
     const rows: ScoreRow[] = [];
     for (const score of scores) {
       const key = catalogue().entry(score.entryId)?.key;
@@ -67,7 +71,7 @@ export function createRoom({ io, catalogue, leave }: RoomParts, initial: GroupSt
       rows.push([score.seat, key, score.value ?? CLEARED_SCORE, revision]);
     }
     scores.forEach(tellOtherDevices);
-    frames.addRows(rows);
+    frames.addRows(rows, ageMs);
     return true;
   }
 
@@ -102,7 +106,7 @@ export function createRoom({ io, catalogue, leave }: RoomParts, initial: GroupSt
 
     hear(news: News) {
       if (news.kind === 'scores') {
-        if (showScores(news.scores, news.revision)) revisions.heard(news.revision);
+        if (broadcastScores(news.scores, news.revision, news.ageMs)) revisions.heard(news.revision);
       } else if (news.kind === 'state') {
         showState(news.state);
         revisions.heard(news.state.revision);
@@ -114,8 +118,9 @@ export function createRoom({ io, catalogue, leave }: RoomParts, initial: GroupSt
     /** Takes the group as the database has it, with every score that changed since `completeUpTo`. */
     catchUp(current: GroupState, scores: ChangedScore[]) {
       if (current.revision <= revisions.completeUpTo()) return;
-      if (showScores(scores, current.revision)) revisions.heardAllUpTo(current.revision);
+      // `current` is applied first, so that a removed member does not receive `scores`.
       showState(current);
+      if (broadcastScores(scores, current.revision)) revisions.heardAllUpTo(current.revision);
     },
   };
 }

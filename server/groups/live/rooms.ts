@@ -1,5 +1,6 @@
 import type { Catalogue } from '../../../domain/catalogue/catalogue';
 import { requireMember, type GroupState } from '../state';
+import type { FrameScheduler } from './frames';
 import { createRoom, type Room } from './room';
 import type { MemberSocket, SocketServer } from './sockets';
 
@@ -7,6 +8,7 @@ import type { MemberSocket, SocketServer } from './sockets';
 export function createRooms(
   io: SocketServer,
   catalogue: () => Catalogue,
+  frameScheduler: FrameScheduler,
   onSeatsChanged: (groupId: string) => void,
 ) {
   const byGroup = new Map<string, Room>();
@@ -28,7 +30,8 @@ export function createRooms(
   /** Refuses a socket that has no seat in `state`, or in a newer one that the room has heard of. */
   function enter(socket: MemberSocket, state: GroupState) {
     leave(socket);
-    const room = byGroup.get(state.group.id) ?? createRoom({ io, catalogue, leave }, state);
+    const room =
+      byGroup.get(state.group.id) ?? createRoom({ io, catalogue, frameScheduler, leave }, state);
     room.showState(state);
     room.seats.set(socket, requireMember(room.state(), socket.data.userId).seat);
     byGroup.set(room.groupId, room);

@@ -7,6 +7,7 @@ import {
 import { transaction } from '../../db/pool';
 import type { App } from '../../http/app';
 import { READS, REPORTS } from '../limits';
+import { createLoadShedder } from '../loadShedding';
 import { leave, rename } from '../members';
 import { reportMember, setBlocked } from '../safety';
 import { groupParams, roomRoute, seatParams, type RouteParts } from './shared';
@@ -14,10 +15,13 @@ import { groupParams, roomRoute, seatParams, type RouteParts } from './shared';
 /** What every member can do. */
 export function addMemberRoutes(app: App, parts: RouteParts) {
   const { pool, clock, sessions, groups, caller, changeRoom } = parts;
+  const requireCapacity = createLoadShedder();
 
-  app.get('/groups/:groupId', { schema: roomRoute }, async request =>
-    groups.snapshot(request.params.groupId, await caller(request, READS)),
-  );
+  // Clients poll this route. Like the socket's `join`, it skips the cost of a response schema.
+  app.get('/groups/:groupId', { schema: { params: groupParams } }, async request => {
+    requireCapacity();
+    return groups.snapshot(request.params.groupId, await caller(request, READS));
+  });
 
   app.put(
     '/groups/:groupId/scores/:entryId',

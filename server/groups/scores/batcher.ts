@@ -5,76 +5,87 @@ import { SECOND_MS } from '../../../domain/time';
 import type { ServerContext } from '../../context';
 import { isDatabaseFault } from '../../db/faults';
 import { toRefusal } from '../../http/refusals';
+import type { BatchingDelays } from '../live/delays';
 import type { Announce, News } from '../live/news';
 import { writeScores, type Outcome, type ScoreEdit } from './writeScores';
 
-const BATCH_EVERY_MS = 25;
 const MAX_BATCH_SIZE = 1000;
 /** Past either of these a score is refused as `unavailable`. The app keeps it and tries again. */
-const MAX_WAITING = 20_000;
-const MAX_WAIT_MS = 5 * SECOND_MS;
+const MAX_QUEUE_LENGTH = 20_000;
+const QUEUE_TIMEOUT_MS = 5 * SECOND_MS;
 
 type StandingScore = Omit<OwnScore, 'entryId'>;
 
-interface Waiting {
+interface PendingEdit {
   edit: ScoreEdit;
-  giveUpAt: number;
+  receivedAt: number;
   resolve(score: StandingScore): void;
   reject(refusal: Refusal): void;
 }
 
 /** Gathers the scores of all groups into batches. A score that finds it idle is written at once. */
-export function createScoreBatcher({ pool, clock, log }: ServerContext, announce: Announce) {
-  let queue: Waiting[] = [];
+export function createScoreBatcher(
+  { pool, clock, log }: ServerContext,
+  getDelays: () => BatchingDelays,
+  announce: Announce,
+) {
+  let queue: PendingEdit[] = [];
   let isRunning = false;
   let latest: Promise<StandingScore> | undefined;
 
   /** A second edit of the same score stays behind for the next batch. */
-  function takeBatch(): Waiting[] {
+  function takeBatch(): PendingEdit[] {
     const now = performance.now();
-    const batch = new Map<string, Waiting>();
-    const later: Waiting[] = [];
-    for (const waiting of queue) {
-      const { groupId, userId, entryId } = waiting.edit;
+    const batch = new Map<string, PendingEdit>();
+    const later: PendingEdit[] = [];
+    for (const pending of queue) {
+      const { groupId, userId, entryId } = pending.edit;
       const score = groupId + userId + entryId;
-      if (now > waiting.giveUpAt) waiting.reject(new Refusal('unavailable'));
-      else if (batch.size < MAX_BATCH_SIZE && !batch.has(score)) batch.set(score, waiting);
-      else later.push(waiting);
+      if (now - pending.receivedAt > QUEUE_TIMEOUT_MS) pending.reject(new Refusal('unavailable'));
+      else if (batch.size < MAX_BATCH_SIZE && !batch.has(score)) batch.set(score, pending);
+      else later.push(pending);
     }
     queue = later;
     return [...batch.values()];
   }
 
-  function settle(batch: Waiting[], outcomes: Outcome[]) {
+  function settleBatch(batch: PendingEdit[], outcomes: Outcome[]) {
     const newsByGroup = new Map<string, News & { kind: 'scores' }>();
-    batch.forEach((waiting, index) => {
-      const { groupId, entryId, value, updatedAt, socketId } = waiting.edit;
+    batch.forEach((pending, index) => {
+      const { groupId, entryId, value, updatedAt, socketId } = pending.edit;
       const outcome = outcomes[index] ?? ['busy'];
       if (outcome[0] === 'stored') {
         const [, seat, revision] = outcome;
-        const news = newsByGroup.get(groupId) ?? { kind: 'scores', groupId, revision, scores: [] };
+        const ageMs = performance.now() - pending.receivedAt;
+        const news = newsByGroup.get(groupId) ?? {
+          kind: 'scores',
+          groupId,
+          revision,
+          ageMs,
+          scores: [],
+        };
         news.scores.push({ seat, entryId, value, updatedAt, socketId });
         newsByGroup.set(groupId, news);
-        waiting.resolve({ value, updatedAt });
+        pending.resolve({ value, updatedAt });
       } else if (outcome[0] === 'kept') {
-        waiting.resolve({ value: outcome[1], updatedAt: outcome[2] });
+        pending.resolve({ value: outcome[1], updatedAt: outcome[2] });
       } else if (outcome[0] === 'busy') {
-        queue.push(waiting);
+        queue.push(pending);
       } else {
-        waiting.reject(new Refusal(outcome[0]));
+        pending.reject(new Refusal(outcome[0]));
       }
     });
     for (const news of newsByGroup.values()) announce(news);
   }
 
-  async function write(batch: Waiting[]): Promise<void> {
+  async function write(batch: PendingEdit[]): Promise<void> {
     try {
-      const edits = batch.map(waiting => waiting.edit);
-      settle(batch, await writeScores(pool, edits, clock.now()));
+      const edits = batch.map(pending => pending.edit);
+      settleBatch(batch, await writeScores(pool, edits, clock.now()));
     } catch (error) {
       if (batch.length === 1 || isDatabaseFault(error)) {
         const refusal = toRefusal(error, log);
-        for (const waiting of batch) waiting.reject(refusal);
+        for (const pending of batch) pending.reject(refusal);
         return;
       }
       // One edit broke the statement. Halving finds it, and lets the others through.
@@ -84,11 +95,11 @@ export function createScoreBatcher({ pool, clock, log }: ServerContext, announce
     }
   }
 
-  async function run() {
+  async function drainQueue() {
     isRunning = true;
     do {
       const batch = takeBatch();
-      await Promise.all([sleep(BATCH_EVERY_MS), batch.length > 0 && write(batch)]);
+      await Promise.all([sleep(getDelays().writeIntervalMs), batch.length > 0 && write(batch)]);
     } while (queue.length > 0);
     isRunning = false;
   }
@@ -97,9 +108,9 @@ export function createScoreBatcher({ pool, clock, log }: ServerContext, announce
     /** Resolves after the commit, with the score that stands. */
     save(edit: ScoreEdit): Promise<StandingScore> {
       latest = new Promise((resolve, reject) => {
-        if (queue.length >= MAX_WAITING) throw new Refusal('unavailable');
-        queue.push({ edit, resolve, reject, giveUpAt: performance.now() + MAX_WAIT_MS });
-        if (!isRunning) void run();
+        if (queue.length >= MAX_QUEUE_LENGTH) throw new Refusal('unavailable');
+        queue.push({ edit, resolve, reject, receivedAt: performance.now() });
+        if (!isRunning) void drainQueue();
       });
       return latest;
     },
