@@ -1,4 +1,3 @@
-import { captureRef } from 'react-native-view-shot';
 import type { ShareOutcome, Sharing } from '../../types/device';
 
 const DOWNLOAD_GRACE_MS = 60_000;
@@ -27,13 +26,30 @@ async function shareFile(file: File) {
   return (await openShareSheet({ files: [file] })) ?? download(file);
 }
 
+// view-shot's web build calls the same library, but cannot exclude the rest of the page from cloning.
+async function captureElement(element: HTMLElement, pixels: { width: number; height: number }) {
+  const { default: html2canvas } = await import('html2canvas-pro');
+  const canvas = document.createElement('canvas');
+  canvas.width = pixels.width;
+  canvas.height = pixels.height;
+  await html2canvas(element, {
+    canvas,
+    scale: pixels.width / element.getBoundingClientRect().width,
+    logging: false,
+    ignoreElements: other =>
+      document.body.contains(other) && !other.contains(element) && !element.contains(other),
+  });
+  return canvas.toDataURL('image/png');
+}
+
 export const browserSharing: Sharing = {
   preload() {
-    // view-shot imports this module on the first capture, and reports an import error itself.
+    // `captureElement` imports it again, and rejects if the import fails.
     import('html2canvas-pro').catch(() => undefined);
   },
 
-  capture: (view, pixels) => captureRef(view, { ...pixels, format: 'png', result: 'data-uri' }),
+  // In react-native-web, a view's ref is its DOM element.
+  capture: (view, pixels) => captureElement(view as unknown as HTMLElement, pixels),
 
   async shareImage({ uri, fileName }) {
     const image = await (await fetch(uri)).blob();
