@@ -23,23 +23,38 @@ export function createAccountStorage(storage: Storage, userId: string | null) {
   let owner = userId ?? SIGNED_OUT;
   const switched = createEmitter();
   const erased = createEmitter<Area>();
+  const mapLoaders: (() => Promise<void>)[] = [];
 
   async function openMap<V>(area: Area, name: string, schema: ZodType<V>): Promise<AccountMap<V>> {
     const prefix = `${area}/${name}/`;
     const storageKey = (of: string, key: string) => `${prefix}${of}/${key}`;
 
-    // Every owner's values are read now, so that switching accounts needs no wait.
+    // Holds every owner's values, so that switching accounts is synchronous.
     const byOwner = new Map<string, Record<string, V>>();
-    for (const [path, value] of await storage.readAll(prefix, schema)) {
-      const [of = '', ...key] = path.split('/');
-      byOwner.set(of, Object.assign(byOwner.get(of) ?? {}, { [key.join('/')]: value }));
-    }
-
     const store = createStore<Readonly<Record<string, V>>>(() => ({}));
 
     function show(values: Record<string, V>) {
       byOwner.set(owner, values);
       store.setState(values, true);
+    }
+
+    async function loadChanges() {
+      const valuesBeforeRead = new Map(byOwner);
+      const changedOwners = new Map<string, Record<string, V>>();
+      for (const [path, value] of await storage.readChanges(prefix, schema)) {
+        const [ownerId = '', ...keyParts] = path.split('/');
+        const key = keyParts.join('/');
+        const values = changedOwners.get(ownerId) ?? { ...byOwner.get(ownerId) };
+        // A write made during the read is queued behind it, so it replaces the stored `value`.
+        if (values[key] !== valuesBeforeRead.get(ownerId)?.[key]) continue;
+        if (value === undefined) delete values[key];
+        else values[key] = value;
+        changedOwners.set(ownerId, values);
+      }
+      for (const [ownerId, values] of changedOwners) {
+        if (ownerId === owner) show(values);
+        else byOwner.set(ownerId, values);
+      }
     }
 
     function put(values: Record<string, V>) {
@@ -49,7 +64,8 @@ export function createAccountStorage(storage: Storage, userId: string | null) {
     }
 
     function remove(keys: string[]) {
-      const removed = storage.remove(keys.map(key => storageKey(owner, key)));
+      const removeKeys = area === 'outbox' ? storage.removeUnchanged : storage.remove;
+      const removed = removeKeys(keys.map(key => storageKey(owner, key)));
       const gone = new Set(keys);
       show(pickBy(store.getState(), (_, key) => !gone.has(key)));
       return removed;
@@ -66,6 +82,8 @@ export function createAccountStorage(storage: Storage, userId: string | null) {
       }
     }
 
+    await loadChanges();
+    mapLoaders.push(loadChanges);
     switched.subscribe(() => void showOwner());
     erased.subscribe(erasedArea => {
       if (erasedArea === area) show({});
@@ -77,12 +95,18 @@ export function createAccountStorage(storage: Storage, userId: string | null) {
   return {
     openMap,
 
+    /** Applies to every open map what other browser tabs have stored or removed. */
+    async reloadMaps() {
+      await Promise.all(mapLoaders.map(loadChanges => loadChanges()));
+    },
+
     /** One cached value of the current account, for what is too large to read at every launch. */
     cached<V>(name: string, key: string, schema: ZodType<V>) {
       const madeFor = owner;
       const storageKey = `cache/${name}/${madeFor}/${key}`;
       return {
-        read: () => storage.read(storageKey, schema),
+        /** A failed read is a cache miss, because the server has the value. */
+        read: () => storage.read(storageKey, schema).catch(() => undefined),
         write: async (value: V) => madeFor === owner && storage.write(storageKey, value),
         remove: () => storage.remove([storageKey]),
       };

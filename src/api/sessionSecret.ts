@@ -11,24 +11,52 @@ const secretSchema = z.object({
 });
 type Secret = z.infer<typeof secretSchema>;
 
+function parseSecret(text: string | null): Secret {
+  return decode(text, secretSchema) ?? secretSchema.parse({});
+}
+
 /** The session as the device's secure storage holds it. Writes take effect in order. */
 export async function openSessionSecret(store: SecretStore, onWriteFailure: () => void) {
   // A keychain that cannot be read, as after a restore to a new phone, means signing in again.
-  const text = await store.read().catch(() => null);
-  let secret = decode(text, secretSchema) ?? secretSchema.parse({});
+  let knownText = await store.read().catch(() => null);
+  let secret = parseSecret(knownText);
   let lastWrite = Promise.resolve();
 
-  function write() {
+  const readText = () => store.read().catch(() => knownText);
+
+  async function writeSecret() {
     const isEmpty = !secret.profile && secret.unrevoked.length === 0;
-    return isEmpty ? store.clear() : store.write(JSON.stringify(secret));
+    const text = isEmpty ? null : JSON.stringify(secret);
+    await (text === null ? store.clear() : store.write(text));
+    knownText = text;
+  }
+
+  async function writeSecretIfUnchanged() {
+    if ((await readText()) === knownText) await writeSecret();
+  }
+
+  function applyChange(change: Partial<Secret>, write: () => Promise<void>) {
+    secret = { ...secret, ...change };
+    lastWrite = lastWrite.then(write).catch(onWriteFailure);
+    return lastWrite;
   }
 
   return {
     get: () => secret,
-    set(change: Partial<Secret>) {
-      secret = { ...secret, ...change };
-      lastWrite = lastWrite.then(write).catch(onWriteFailure);
-      return lastWrite;
+    /** For signing in and out: replaces whichever session is stored. */
+    set: (change: Partial<Secret>) => applyChange(change, writeSecret),
+    /** Like `set`, but does not overwrite a session that another browser tab has stored. */
+    update: (change: Partial<Secret>) => applyChange(change, writeSecretIfUnchanged),
+
+    /** Resolves to the stored session if another browser tab has changed it, otherwise to null. */
+    async reload(): Promise<Secret | null> {
+      const secretBeforeRead = secret;
+      await lastWrite;
+      const text = await readText();
+      if (text === knownText || secret !== secretBeforeRead) return null;
+      knownText = text;
+      secret = parseSecret(text);
+      return secret;
     },
   };
 }

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import pick from 'lodash/pick';
 import without from 'lodash/without';
 import { createStore } from 'zustand/vanilla';
@@ -44,26 +45,37 @@ export async function createSession({ device, storage, clock, onWriteFailure }: 
   const request = createBackend(device.serverUrl, { token, userId, refused }, clock);
   const api = accountApi(request);
 
-  function keep(state: Partial<SessionState>) {
+  function updateState(state: Partial<SessionState>) {
     store.setState(state);
-    return secret.set(pick(store.getState(), 'token', 'profile'));
+    return secret.update(pick(store.getState(), 'token', 'profile'));
   }
 
   async function changeAccount(next: SessionState, erase: ('cache' | 'outbox')[] = ['cache']) {
     if (next.profile?.userId !== userId()) accountChanged.emit();
     // Both take effect at once, so no write is ever sent with another account's token.
-    await Promise.all([accountStorage.switchTo(next.profile?.userId ?? null, erase), keep(next)]);
+    const switching = accountStorage.switchTo(next.profile?.userId ?? null, erase);
+    store.setState(next);
+    await Promise.all([switching, secret.set(pick(next, 'token', 'profile'))]);
+  }
+
+  /** Adopts the account data and the session that another browser tab has stored. */
+  async function reloadStoredState() {
+    // The maps come first, or `changeAccount` would move stale signed-out values into the account.
+    // If they cannot be read, the values in memory stay valid.
+    await accountStorage.reloadMaps().catch(noop);
+    const stored = await secret.reload();
+    if (stored) await changeAccount({ ...pick(stored, 'token', 'profile'), refusal: null });
   }
 
   function refused(refusal: Failure) {
-    if (token()) void keep({ token: null, refusal });
+    if (token()) void updateState({ token: null, refusal });
   }
 
   async function revokeOldTokens() {
     for (const old of secret.get().unrevoked) {
       const result = await api.revoke(old);
       if (!result.ok && !needsSignIn(result.failure)) return;
-      await secret.set({ unrevoked: without(secret.get().unrevoked, old) });
+      await secret.update({ unrevoked: without(secret.get().unrevoked, old) });
     }
   }
 
@@ -79,7 +91,7 @@ export async function createSession({ device, storage, clock, onWriteFailure }: 
     if (!result.ok || thisFetch < newestFetchKept) return result;
     if (changesKept !== changesBefore) return refreshProfile();
     newestFetchKept = thisFetch;
-    await keep({ profile: result.value });
+    await updateState({ profile: result.value });
     return result;
   }
 
@@ -88,7 +100,7 @@ export async function createSession({ device, storage, clock, onWriteFailure }: 
     const { profile } = store.getState();
     if (result.ok && profile) {
       changesKept++;
-      await keep({ profile: { ...profile, ...pick(result.value, Object.keys(change)) } });
+      await updateState({ profile: { ...profile, ...pick(result.value, Object.keys(change)) } });
     }
     return result;
   }
@@ -135,6 +147,7 @@ export async function createSession({ device, storage, clock, onWriteFailure }: 
     changeProfile,
     signOut,
     revokeOldTokens,
+    reloadStoredState,
     deleteAccount,
   };
 

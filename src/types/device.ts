@@ -51,6 +51,11 @@ export interface Device {
   /** A hint only: Wi-Fi can show bars and pass nothing. */
   online: Signal;
   foreground: Signal;
+  /**
+   * Browser only. Calls `listener` when the user returns to this tab, because other tabs share
+   * `storage` and `secret`. Returns a function that removes the listener.
+   */
+  onTabFocus?(listener: () => void): () => void;
   /** The user's preferred language tags, best first. */
   languages(): string[];
   /** The device's own clock, which may be wrong. */

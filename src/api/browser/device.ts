@@ -23,12 +23,25 @@ async function reloadPage() {
   if (response?.ok) location.reload();
 }
 
+/** Mobile browsers may fire only `visibilitychange`, and side-by-side windows fire only `focus`. */
+function onTabFocus(listener: () => void) {
+  const controller = new AbortController();
+  const options = { signal: controller.signal };
+  const notifyIfVisible = () => {
+    if (!document.hidden) listener();
+  };
+  window.addEventListener('focus', notifyIfVisible, options);
+  document.addEventListener('visibilitychange', notifyIfVisible, options);
+  return () => controller.abort();
+}
+
 export function createBrowserDevice(): Device {
   return {
     ...createCommonDevice(location.origin),
     secret,
     sharing: browserSharing,
     reloadPage,
+    onTabFocus,
     hapticTap() {
       if ('vibrate' in navigator) navigator.vibrate(TAP_MS);
     },

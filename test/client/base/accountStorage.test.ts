@@ -75,3 +75,39 @@ it('reports a write that the device refuses, and still shows it', async () => {
   expect(onWriteFailure).toHaveBeenCalledOnce();
   expect(outbox.store.getState()).toEqual({ a: 1 });
 });
+
+it("keeps another tab's newer outbox value when it removes its own", async () => {
+  const first = await launch('anna');
+  await first.outbox.put({ a: 1 });
+  const second = await launch('anna', first.disk);
+  await second.outbox.put({ a: 2 });
+
+  await first.outbox.remove(['a']);
+
+  expect(first.disk.values.get('outbox/cards/anna/a')).toBe('2');
+});
+
+it('keeps a value that could not be stored when it reloads', async () => {
+  const { accounts, outbox } = await launch('anna', full(createMemoryStorage()));
+  await outbox.put({ a: 1 });
+
+  await accounts.reloadMaps();
+
+  expect(outbox.store.getState()).toEqual({ a: 1 });
+});
+
+it('keeps a value that is written during a reload', async () => {
+  const { disk, accounts, outbox } = await launch('anna');
+  await disk.setItem('outbox/cards/anna/a', '1');
+
+  await Promise.all([accounts.reloadMaps(), outbox.put({ a: 2 })]);
+
+  expect(outbox.store.getState()).toEqual({ a: 2 });
+});
+
+it('reports a cached value that cannot be read as absent', async () => {
+  const disk = { ...createMemoryStorage(), getItem: () => Promise.reject(new Error('I/O error')) };
+  const { accounts } = await launch('anna', disk);
+
+  expect(await accounts.cached('room', 'a', z.number()).read()).toBeUndefined();
+});
