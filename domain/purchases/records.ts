@@ -10,10 +10,10 @@ export interface PurchaseRecord {
   statedAt: Date;
 }
 
-/** Apple may file a second purchase under the id of one that it refunded. */
-function endedBefore(first: PurchaseRecord, second: PurchaseRecord): boolean {
-  if (first.transactionId === second.transactionId) return false;
-  return !!first.revokedAt && !!second.purchasedAt && first.revokedAt <= second.purchasedAt;
+/** Whether `later` was bought after `earlier` was refunded. Only Apple may reuse a purchase's key. */
+export function isRepurchase(later: PurchaseRecord, earlier: PurchaseRecord): boolean {
+  if (later.store !== 'apple' || later.transactionId === earlier.transactionId) return false;
+  return !!earlier.revokedAt && !!later.purchasedAt && earlier.revokedAt <= later.purchasedAt;
 }
 
 /** Whether `incoming` replaces what is known of the same purchase. Records arrive in any order. */
@@ -21,8 +21,8 @@ export function supersedes(incoming: PurchaseRecord, known: PurchaseRecord): boo
   // Play can go on reporting a voided purchase as bought, and never revives one.
   if (known.store === 'google') return known.revokedAt === null;
 
-  if (endedBefore(incoming, known)) return false;
-  if (endedBefore(known, incoming)) return true;
+  if (isRepurchase(known, incoming)) return false;
+  if (isRepurchase(incoming, known)) return true;
   const lead = incoming.statedAt.getTime() - known.statedAt.getTime();
   return lead > 0 || (lead === 0 && incoming.revokedAt !== null);
 }

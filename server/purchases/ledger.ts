@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import * as z from 'zod';
-import { supersedes, type PurchaseRecord } from '../../domain/purchases/records';
+import { isRepurchase, supersedes, type PurchaseRecord } from '../../domain/purchases/records';
 import type { Verdict } from '../../domain/purchases/schemas';
 import { transaction, type Queryable } from '../db/pool';
 import type { VerifiedPurchase } from './verifier';
@@ -84,11 +84,14 @@ export function recordPurchase(
 ): Promise<Verdict> {
   return transaction(pool, async db => {
     const known = await lockPurchase(db, purchase);
-    const holder = known ? known.userId : await findHintedAccount(db, purchase.accountHint);
-    const strongestClaimFirst = claimant?.move
-      ? [claimant.userId, holder]
-      : [holder, claimant?.userId];
-    const accounts = await lockAccounts(db, strongestClaimFirst);
+    const linkedUserId =
+      known && !isRepurchase(purchase, known)
+        ? known.userId
+        : await findHintedAccount(db, purchase.accountHint);
+    const userIdsByPriority = claimant?.move
+      ? [claimant.userId, linkedUserId]
+      : [linkedUserId, claimant?.userId];
+    const accounts = await lockAccounts(db, userIdsByPriority);
     const [ownerId = null] = accounts;
 
     const current = !known || supersedes(purchase, known) ? purchase : known;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { showId } from '../../../domain/catalogue/ids';
 import { MINUTE_MS } from '../../../domain/time';
-import { isUnlocked, refusal, STORES, useStores, verify } from './support';
+import { hintOf, isUnlocked, refusal, STORES, useStores, verify } from './support';
 
 const world = useStores();
 
@@ -97,20 +97,37 @@ test('refund reversed: granted again', async () => {
   expect(await isUnlocked(user)).toBe(true);
 });
 
-test('bought again under the same original id: the first refund cannot lock it', async () => {
-  const { appStore } = world.market;
-  const { user, order } = await world.owner('apple');
-  await world.market.refund(order);
-  world.server.clock.advance(MINUTE_MS);
+describe('bought again under the same original id', () => {
+  /** Refunds `order`, then notifies the server of a purchase by `buyer` that reuses its id. */
+  async function refundAndRepurchase(order, buyer) {
+    const { appStore } = world.market;
+    await world.market.refund(order);
+    world.server.clock.advance(MINUTE_MS);
 
-  const { order: again } = await world.pay('apple');
-  const notification = await appStore.notificationOf('ONE_TIME_CHARGE', again);
-  const transaction = { ...appStore.transactionOf(again), originalTransactionId: order.id };
-  notification.data.signedTransactionInfo = await appStore.chain.sign(transaction);
-  const signedPayload = await appStore.chain.sign(notification);
-  await world.server.anonymous.post('/purchases/notifications/apple', { signedPayload });
-  expect(await appStore.notify('REFUND', order)).toBe(200);
+    const { order: newOrder } = await world.pay('apple', { accountHint: await hintOf(buyer) });
+    const notification = await appStore.notificationOf('ONE_TIME_CHARGE', newOrder);
+    const transaction = { ...appStore.transactionOf(newOrder), originalTransactionId: order.id };
+    notification.data.signedTransactionInfo = await appStore.chain.sign(transaction);
+    const signedPayload = await appStore.chain.sign(notification);
+    await world.server.anonymous.post('/purchases/notifications/apple', { signedPayload });
+    return newOrder;
+  }
 
-  expect(await isUnlocked(user)).toBe(true);
-  expect(await world.rowsOf(order)).toMatchObject([{ transaction_id: again.id }]);
+  test('a repeat of the first refund does not revoke the new purchase', async () => {
+    const { user, order } = await world.owner('apple');
+    const newOrder = await refundAndRepurchase(order, user);
+    expect(await world.market.appStore.notify('REFUND', order)).toBe(200);
+
+    expect(await isUnlocked(user)).toBe(true);
+    expect(await world.rowsOf(order)).toMatchObject([{ transaction_id: newOrder.id }]);
+  });
+
+  test('the account that paid is unlocked, and the refunded account is not', async () => {
+    const { user: refundedUser, order } = await world.owner('apple');
+    const buyer = await world.server.signIn();
+    await refundAndRepurchase(order, buyer);
+
+    expect(await isUnlocked(buyer)).toBe(true);
+    expect(await isUnlocked(refundedUser)).toBe(false);
+  });
 });
