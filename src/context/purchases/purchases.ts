@@ -21,8 +21,10 @@ export async function createPurchases(base: Base) {
   });
 
   ownership.store.subscribe(({ confirmed }, before) => {
-    const cameUnasked = confirmed && before.unconfirmed && !shop.store.getState().busy;
-    if (cameUnasked) toasts.show(i18n.t('unlockedToast', { ns: 'store' }));
+    const wasConfirmedInBackground = confirmed && before.unconfirmed && !shop.store.getState().busy;
+    if (wasConfirmedInBackground && ownership.standing() !== 'elsewhere') {
+      toasts.show(i18n.t('unlockedToast', { ns: 'store' }));
+    }
   });
 
   return { ownership, shop, adConsent: createAdConsent(base, ownership) };

@@ -154,3 +154,13 @@ test('a session that ends during the purchase still leaves the phone unlocked', 
   await phone.signIn(phone.profile().email);
   expect(phone.standing()).toBe('account');
 });
+
+test('a purchase linked to another account shows no "Unlocked" toast', async () => {
+  const phone = await openPhone(world.server, 'apple', { signedIn: true });
+  const showToast = vi.spyOn(phone.services.toasts, 'show');
+  await world.owner('apple', { shopper: phone.shopper });
+  await phone.comeBackAfter(0);
+
+  expect(phone.standing()).toBe('elsewhere');
+  expect(showToast).not.toHaveBeenCalled();
+});
