@@ -8,7 +8,9 @@ import { colors } from './src/components/theme';
 import { Toast } from './src/components/Toast';
 import { ServicesContext, useServices } from './src/context/hooks';
 import type { Services } from './src/context/services';
+import type { Startup } from './src/context/startup';
 import { RootNavigator } from './src/navigators/RootNavigator';
+import { StartupErrorScreen } from './src/screens/StartupErrorScreen';
 
 function CurrentToast() {
   const message = useStore(useServices().toasts.store, state => state.message);
@@ -30,6 +32,21 @@ export function App({ services }: { services: Services }) {
         </GestureHandlerRootView>
       </I18nextProvider>
     </ServicesContext>
+  );
+}
+
+/** The root of both entry points. While loading, the native or HTML launch background is visible. */
+export function AppRoot({ startup }: { startup: Startup }) {
+  const state = useStore(startup.store);
+  if (state.status === 'loading') return null;
+  if (state.status === 'ready') return <App services={state.services} />;
+  return (
+    <I18nextProvider i18n={state.i18n}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <StartupErrorScreen onRetry={() => void startup.retry()} />
+      </SafeAreaProvider>
+    </I18nextProvider>
   );
 }
 

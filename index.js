@@ -4,18 +4,16 @@
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
 
-import { use } from 'react';
 import { AppRegistry } from 'react-native';
-import { App } from './App';
+import { AppRoot } from './App';
 import app from './app.json';
 import { createPhoneDevice } from './src/api/phone/device';
-import { createServices } from './src/context/services';
+import { createStartup } from './src/context/startup';
 
-const starting = createServices(createPhoneDevice(__DEV__ ? app.debug : app.release));
+const startup = createStartup(createPhoneDevice(__DEV__ ? app.debug : app.release));
 
-// The native side needs its component at once. Its green shows until the stored data is read.
 function PhoneApp() {
-  return <App services={use(starting)} />;
+  return <AppRoot startup={startup} />;
 }
 
 AppRegistry.registerComponent(app.name, () => PhoneApp);

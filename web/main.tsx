@@ -1,4 +1,4 @@
 import { createBrowserDevice } from '../src/api/browser/device';
-import { start } from './start';
+import { startApp } from './start';
 
-void start(createBrowserDevice());
+startApp(createBrowserDevice());

@@ -1,18 +1,24 @@
 import { createRoot } from 'react-dom/client';
-import { App } from '../App';
-import { createServices } from '../src/context/services';
+import { AppRoot } from '../App';
+import { createStartup } from '../src/context/startup';
 import type { Device } from '../src/types/device';
 import './page.css';
 
-export async function start(device: Device) {
+/** A screen reader selects its voice by the document's language. */
+function setDocumentLanguage(localeTag: string) {
+  document.documentElement.lang = localeTag;
+}
+
+export function startApp(device: Device) {
   const root = document.getElementById('root');
   if (!root) throw new Error('The page has no #root element');
-  const services = await createServices(device);
 
-  // A screen reader picks its voice by the page's language.
-  const declareLanguage = (language: string) => (document.documentElement.lang = language);
-  declareLanguage(services.i18n.language);
-  services.i18n.on('languageChanged', declareLanguage);
+  const startup = createStartup(device);
+  startup.store.subscribe(state => {
+    if (state.status === 'loading') return;
+    setDocumentLanguage(state.i18n.language);
+    state.i18n.on('languageChanged', setDocumentLanguage);
+  });
 
-  createRoot(root).render(<App services={services} />);
+  createRoot(root).render(<AppRoot startup={startup} />);
 }

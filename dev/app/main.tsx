@@ -1,9 +1,9 @@
 import { createBrowserDevice } from '../../src/api/browser/device';
-import { start } from '../../web/start';
+import { startApp } from '../../web/start';
 import { createDevAds, createDevBilling } from '../stores/app';
 import { StandInVideoPlayer } from './StandInVideoPlayer';
 
-void start({
+startApp({
   ...createBrowserDevice(),
   ads: createDevAds(),
   billing: createDevBilling(),

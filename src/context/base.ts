@@ -1,26 +1,16 @@
-import { createInstance } from 'i18next';
-import { messages } from '../../assets/locales/en';
 import { createClock } from '../api/clock';
 import { createEmitter } from '../api/emitter';
 import { createOutbox } from '../api/outbox';
 import { createStorage } from '../api/storage';
 import type { Device } from '../types/device';
+import { createI18n } from './i18n';
 import { createPreferences } from './preferences';
 import { createSession } from './session';
 import { createToasts } from './toasts';
 
 /** What every feature's service is built from. */
 export async function createBase(device: Device) {
-  const i18n = createInstance();
-  await i18n.init({
-    lng: 'en',
-    fallbackLng: 'en',
-    defaultNS: 'common',
-    resources: { en: { ...messages } },
-    // React Native draws text, never markup.
-    interpolation: { escapeValue: false },
-  });
-
+  const i18n = await createI18n('en');
   const toasts = createToasts(i18n);
   const onWriteFailure = () => toasts.showFailure({ code: 'storage' });
   const storage = createStorage(device.storage, onWriteFailure);
