@@ -1,5 +1,10 @@
-import type { ClientEvents, ScoreEvent, ServerEvents } from '../../domain/groups/events';
-import type { OwnScore, RoomSnapshot } from '../../domain/groups/schemas';
+import type {
+  ClientEvents,
+  JoinResponse,
+  ScoreEvent,
+  ServerEvents,
+} from '../../domain/groups/events';
+import type { OwnScore } from '../../domain/groups/schemas';
 import { refusalSchema, type RefusalBody } from '../../domain/refusals';
 import { SECOND_MS } from '../../domain/time';
 import type { RoomSocket } from '../types/socket';
@@ -15,7 +20,7 @@ type ScoreResponse = Omit<OwnScore, 'entryId'> | RefusalBody;
 
 export interface LinkListeners {
   events: ServerEvents;
-  joined(snapshot: RoomSnapshot): void;
+  joined(response: JoinResponse): void;
   /** A pulse has gone unanswered. The link may yet recover. */
   doubted(): void;
   /** Called once, and last. */

@@ -2,7 +2,7 @@ import type { ServerEvents } from '../../../domain/groups/events';
 import { SECOND_MS } from '../../../domain/time';
 import { needsSignIn } from '../../api/backend';
 import { openRoomLink, type RoomLink } from '../../api/roomLink';
-import type { Failure } from '../../types/failure';
+import type { Failure, Result } from '../../types/failure';
 import type { Base } from '../base';
 import type { Replica } from './replica';
 
@@ -14,8 +14,8 @@ interface Options {
   groupId: string;
   replica: Replica;
   events: ServerEvents;
-  /** Fetches the room over HTTP, and resolves to whether that worked. */
-  refetch(): Promise<boolean>;
+  /** Fetches the room over HTTP. */
+  refetch(): Promise<Result<unknown>>;
   refused(failure: Failure): void;
 }
 
@@ -30,11 +30,19 @@ export function keepConnected({ device, session, outbox }: Base, options: Option
   let pollTimer: ReturnType<typeof setInterval> | undefined;
   let retryMs = FIRST_RETRY_MS;
   let resyncCount = 0;
+  let earliestPollTime = 0;
+  let lastCatalogueVersion: number | undefined;
 
   async function poll() {
-    const askedAt = resyncCount;
-    const worked = await options.refetch();
-    if (worked && askedAt === resyncCount && link?.isLive()) stopPolling();
+    if (device.now() < earliestPollTime) return;
+    const resyncCountAtRequest = resyncCount;
+    const result = await options.refetch();
+    if (result.ok) {
+      if (resyncCountAtRequest === resyncCount && link?.isLive()) stopPolling();
+    } else if (result.failure.retryAfterSeconds) {
+      // Polls would keep an overloaded server from accepting the reconnecting sockets.
+      earliestPollTime = device.now() + result.failure.retryAfterSeconds * SECOND_MS;
+    }
   }
 
   function startPolling() {
@@ -66,14 +74,15 @@ export function keepConnected({ device, session, outbox }: Base, options: Option
     startPolling();
     link = openRoomLink(device.openSocket(token), groupId, {
       events,
-      joined(snapshot) {
+      joined({ catalogueVersion, ...snapshot }) {
         retryMs = FIRST_RETRY_MS;
         if (askedAt === resyncCount) stopPolling();
         accept(snapshot);
         replica.store.setState({ connection: 'live' });
         outbox.drain();
-        // An import may have been announced while this device was away.
-        events.catalogue();
+        // A `catalogue` event may have been missed while the socket was disconnected.
+        if (catalogueVersion !== lastCatalogueVersion) events.catalogue();
+        lastCatalogueVersion = catalogueVersion;
       },
       doubted: resync,
       lost(refusal) {

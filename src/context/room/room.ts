@@ -25,7 +25,12 @@ export interface Reaction {
 }
 
 /** One group as one member has it: what is known, the way to the server, and what they can do. */
-export function createRoom(base: Base, groupId: string, refreshCatalogue: () => void) {
+export function createRoom(
+  base: Base,
+  groupId: string,
+  refreshCatalogue: () => void,
+  getPendingScores: () => ScoreEvent[],
+) {
   const api = roomApi(base.request, groupId);
   const cache = base.accountStorage.cached('room', groupId, roomSnapshotSchema);
   const replica = createReplica();
@@ -58,7 +63,7 @@ export function createRoom(base: Base, groupId: string, refreshCatalogue: () => 
       replica,
       events,
       refused,
-      refetch: async () => (await refresh()).ok,
+      refetch: refresh,
     });
   }
 
@@ -125,6 +130,27 @@ export function createRoom(base: Base, groupId: string, refreshCatalogue: () => 
     return 'code' in answer ? { ok: false, failure: answer } : { ok: true, value: answer };
   }
 
+  /** Sends `score` by socket, or by HTTP if the socket does not acknowledge it in time. */
+  async function sendScore(score: ScoreEvent) {
+    await restored;
+    const result = await askToScore(score);
+    if (result.ok) {
+      replica.applyOwnScore({ ...result.value, entryId: score.entryId });
+      await save();
+    } else {
+      refused(result.failure);
+    }
+    return result;
+  }
+
+  /** Sends the host's pending scores first, because the server rejects them once it has closed. */
+  async function closeGroup(): Promise<Result<RoomSnapshot>> {
+    for (const result of await Promise.all(getPendingScores().map(sendScore))) {
+      if (!result.ok && isPassing(result.failure)) return result;
+    }
+    return api.close();
+  }
+
   return {
     id: groupId,
     store,
@@ -146,18 +172,7 @@ export function createRoom(base: Base, groupId: string, refreshCatalogue: () => 
       if (visitors > 0) connect();
     },
 
-    /** For the outbox: by socket if that answers promptly, else by HTTP. */
-    async sendScore(score: ScoreEvent) {
-      await restored;
-      const result = await askToScore(score);
-      if (result.ok) {
-        replica.applyOwnScore({ ...result.value, entryId: score.entryId });
-        await save();
-      } else {
-        refused(result.failure);
-      }
-      return result;
-    },
+    sendScore,
 
     react(emoji: Emoji, entryId?: string): 'sent' | 'too_soon' | 'offline' | 'closed' {
       const { group, seat } = store.getState();
@@ -172,7 +187,7 @@ export function createRoom(base: Base, groupId: string, refreshCatalogue: () => 
     refresh,
     update: action(api.update),
     replaceCode: action(api.replaceCode),
-    close: action(api.close),
+    close: action(closeGroup),
     reveal: action(api.reveal),
     setResultLink: action(api.setResultLink),
     rename: action(api.rename),

@@ -11,9 +11,15 @@ export async function createRooms(base: Base, refreshCatalogue: () => void) {
   const rooms = new Map<string, Room>();
 
   function get(groupId: string): Room {
-    const room = rooms.get(groupId) ?? createRoom(base, groupId, refreshCatalogue);
+    const room =
+      rooms.get(groupId) ??
+      createRoom(base, groupId, refreshCatalogue, () => getPendingScores(groupId));
     rooms.set(groupId, room);
     return room;
+  }
+
+  function getPendingScores(groupId: string): ScoreEvent[] {
+    return Object.values(waiting.store.getState()).filter(score => score.groupId === groupId);
   }
 
   function forgetAll() {

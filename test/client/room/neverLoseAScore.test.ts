@@ -119,6 +119,17 @@ test('a client that was in the background during the close becomes read-only and
   ]);
 });
 
+test("closing the group sends the host's pending scores first", async () => {
+  const [host] = await startGroupClients([server], 1);
+  // A stopped outbox simulates one that is waiting for its retry backoff.
+  host.services.outbox.stop();
+  await host.setScore('SE', 12);
+
+  await host.room.close();
+
+  expect(host.getState()).toMatchObject({ isFinal: true, ballots: { 1: { SE: 12 } } });
+});
+
 test('clearing a score takes it out of the mean', async () => {
   const [anna, ben] = await startGroupClients([server], 2);
   await Promise.all([anna.setScore('SE', 10), ben.setScore('SE', 7)]);

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Invitation } from '../../../../domain/groups/schemas';
@@ -9,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { colors, radius, space } from '../../../components/theme';
+import { useSystemBack } from '../../../components/useSystemBack';
 import { useLabels } from '../../../context/catalogue/hooks';
 import { useGroupTitle } from '../../../context/groups/hooks';
 import { useServices } from '../../../context/hooks';
@@ -44,15 +44,6 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
       </View>
     </View>
   );
-}
-
-/** Makes Android's back button and the iOS back swipe call `onBack`, like the header's arrow. */
-function useSystemBack(onBack: (() => void) | undefined) {
-  const navigation = useNavigation();
-  usePreventRemove(onBack !== undefined, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') onBack?.();
-    else navigation.dispatch(action);
-  });
 }
 
 interface Props {
