@@ -71,6 +71,8 @@ export function ScorecardsScreen() {
         renderItem={renderRow}
         initialNumToRender={4}
         windowSize={7}
+        // The rename sheet is a descendant, so the list would capture the first tap on its Save.
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={hasAccount ? <SyncNotice /> : localOnlyNotice}
         contentContainerStyle={styles.list}
       />

@@ -8,7 +8,8 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { TOUCH_SIZE } from '../../../components/theme';
 import { useFormat } from '../../../components/useFormat';
-import { useServices } from '../../../context/hooks';
+import { useSystemBack } from '../../../components/useSystemBack';
+import { useServices, useSession } from '../../../context/hooks';
 import { CodeField } from './CodeField';
 import { StepIntro } from './StepIntro';
 import { useCountdown } from './useCountdown';
@@ -48,6 +49,10 @@ export function CodeStep({ title, sent: { email, resendAfterSeconds }, onChangeE
   const [error, setError] = useState<string | null>(null);
   const [isVerifying, setIsVerifying] = useState(false);
   const [isResending, setIsResending] = useState(false);
+  const isSignedIn = useSession(({ token }) => token !== null);
+
+  // Disabled after sign-in, when SignInScreen calls goBack.
+  useSystemBack(isSignedIn ? undefined : onChangeEmail);
 
   async function verifyCode(digits: string) {
     if (isVerifying) return;

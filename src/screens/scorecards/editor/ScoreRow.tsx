@@ -4,6 +4,7 @@ import { EntryRow } from '../../../components/EntryRow';
 import { Icon } from '../../../components/Icon';
 import { ScoreTile } from '../../../components/ScoreTile';
 import { Text } from '../../../components/Text';
+import { MAX_FIXED_FONT_SCALE } from '../../../components/theme';
 import { useScore } from '../../../context/scorecards/hooks';
 import type { LabelledEntry } from '../../../types/entry';
 
@@ -22,7 +23,12 @@ export const ScoreRow = memo(function ScoreRow({ cardId, entry, place, ...row }:
   const note = score?.note ? (
     <>
       <Icon name="note-text" size={14} color="mine" />
-      <Text variant="small" numberOfLines={1} style={styles.note}>
+      <Text
+        variant="small"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.note}
+      >
         {score.note.replace(/\n+/g, ' ')}
       </Text>
     </>

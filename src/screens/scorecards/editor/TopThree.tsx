@@ -9,6 +9,9 @@ import { useFormat } from '../../../components/useFormat';
 import { useScorecard } from '../../../context/scorecards/hooks';
 import type { LabelledEntry } from '../../../types/entry';
 
+/** Above this scale, the third entry overflows a 320-point screen. */
+const MAX_FONT_SCALE = 1.15;
+
 /** The head of the live ranking, over a line that fills as the show is scored. */
 export function TopThree({ id, lineUp }: { id: string; lineUp: LabelledEntry[] }) {
   const { t } = useTranslation(['scorecards', 'common']);
@@ -20,7 +23,12 @@ export function TopThree({ id, lineUp }: { id: string; lineUp: LabelledEntry[] }
   return (
     <View testID="top-three" style={styles.strip}>
       <View accessible role="img" aria-label={t('editor.progress', progress)}>
-        <Text variant="small" color="quiet" style={styles.count}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="small"
+          color="quiet"
+          style={styles.count}
+        >
           {progress.scored}/{progress.total}
         </Text>
       </View>
@@ -37,17 +45,27 @@ export function TopThree({ id, lineUp }: { id: string; lineUp: LabelledEntry[] }
             })}
             style={styles.place}
           >
-            <Text variant="small" color="quiet">
+            <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="small" color="quiet">
               {place}
             </Text>
             <Flag code={entry.nationCode} width={27} />
-            <Text variant="figureSmall" color={value === TOP_SCORE ? 'twelve' : 'mine'}>
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="figureSmall"
+              color={value === TOP_SCORE ? 'twelve' : 'mine'}
+            >
               {value}
             </Text>
           </View>
         ))}
         {topThree.length === 0 && (
-          <Text role="listitem" variant="small" color="quiet" numberOfLines={1}>
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            role="listitem"
+            variant="small"
+            color="quiet"
+            numberOfLines={1}
+          >
             {t('editor.topThreeHint')}
           </Text>
         )}
