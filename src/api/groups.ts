@@ -8,11 +8,8 @@ import {
   type NewGroup,
   type ReportReason,
 } from '../../domain/groups/schemas';
-import { SECOND_MS } from '../../domain/time';
+import { createAdaptiveRequests } from './adaptiveTimeout';
 import { noContent, type Backend, type Call } from './backend';
-
-/** Calls that are repeated by themselves give up early, to try a fresh connection. */
-const REPEATED_CALL_TIMEOUT_MS = 6 * SECOND_MS;
 
 export function groupsApi(request: Backend) {
   return {
@@ -38,24 +35,18 @@ export function groupsApi(request: Backend) {
 /** Each change answers with the room as it now is, so it shows even while the socket is dead. */
 export function roomApi(request: Backend, groupId: string) {
   const group = `/groups/${encodeURIComponent(groupId)}`;
+  const { sendRequest, sendPoll } = createAdaptiveRequests(request);
   const change = (method: Call<unknown>['method'], path: string, body?: unknown) =>
     request({ method, path: group + path, body, answer: roomSnapshotSchema });
 
   return {
-    snapshot: () =>
-      request({
-        method: 'GET',
-        path: group,
-        answer: roomSnapshotSchema,
-        timeoutMs: REPEATED_CALL_TIMEOUT_MS,
-      }),
+    snapshot: () => sendPoll({ method: 'GET', path: group, answer: roomSnapshotSchema }),
     score: ({ entryId, value, updatedAt }: ScoreEvent) =>
-      request({
+      sendRequest({
         method: 'PUT',
         path: `${group}/scores/${entryId}`,
         body: { value, updatedAt },
         answer: scoreEditSchema,
-        timeoutMs: REPEATED_CALL_TIMEOUT_MS,
       }),
     update: (body: GroupChange) => change('PATCH', '', body),
     replaceCode: () => change('POST', '/code'),
