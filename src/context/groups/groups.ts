@@ -36,7 +36,7 @@ export async function createGroups(base: Base, rooms: Rooms) {
   const cache = await base.accountStorage.openMap('cache', 'groups', groupListSchema);
   const status = createStore<{ failure: Failure | null }>(() => ({ failure: null }));
   let changeCount = 0;
-  let unanswered: { id: string; details: GroupDetails } | undefined;
+  let pendingCreation: { id: string; details: GroupDetails } | undefined;
 
   function keep(groups: GroupSummary[]) {
     if (isEqual(groups, cache.store.getState().list?.groups)) return;
@@ -73,23 +73,29 @@ export async function createGroups(base: Base, rooms: Rooms) {
     return result;
   }
 
+  /** A retry with equal `details` reuses the id, so a lost response creates no second group. */
+  async function createGroup(details: GroupDetails): Promise<Result<RoomSnapshot>> {
+    const reusedId = isEqual(pendingCreation?.details, details) ? pendingCreation?.id : undefined;
+    const id = reusedId ?? uuid();
+    pendingCreation = { id, details };
+    const result = await api.create({ ...details, id });
+    if (!result.ok) return result;
+
+    pendingCreation = undefined;
+    // The earlier attempt's group has been closed since, so this call is for a new one.
+    if (reusedId && result.value.group.state === 'closed') return createGroup(details);
+    return takeSeat(result);
+  }
+
   base.onWake(() => void refresh());
+  session.onAccountChange(() => (pendingCreation = undefined));
 
   return {
     cache: cache.store,
     status,
     refresh,
     invitation: api.invitation,
-
-    /** Trying the same details again sends the same id, so a lost reply makes no second group. */
-    async create(details: GroupDetails) {
-      const id = unanswered && isEqual(unanswered.details, details) ? unanswered.id : uuid();
-      unanswered = { id, details };
-      const result = await api.create({ ...details, id });
-      if (result.ok) unanswered = undefined;
-      return takeSeat(result);
-    },
-
+    create: createGroup,
     join: async (code: string, displayName: string) => takeSeat(await api.join(code, displayName)),
 
     /** Keeps the list in step with a room until the returned function is called. */
