@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
@@ -16,10 +17,11 @@ interface Props {
 }
 
 export function Dialog({ visible, title, message, onClose, actions, children }: Props) {
+  const { bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Overlay label={title} position="center" onClose={onClose}>
-      <Rise style={styles.dialog}>
+      <Rise style={[styles.dialog, { marginBottom: bottom + space.xl }]}>
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
@@ -43,7 +45,6 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     flexShrink: 1,
     alignSelf: 'center',
-    marginBottom: space.xl,
     backgroundColor: colors.panel,
     borderColor: colors.rule,
     borderRadius: radius.xl,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,11 +13,17 @@ interface Props {
 }
 
 /**
- * What dialogs and sheets stand on. The modal itself does not animate, because iOS refuses to
- * present one while another is still sliding away.
+ * The modal container of dialogs and sheets. It does not animate, because iOS cannot present a modal
+ * while another is being dismissed.
  */
 export function Overlay({ label, position, onClose, children }: Props) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+
+  // A deep link can push a screen while the modal is open. iOS would keep the modal above that
+  // screen, and Android would dismiss it without calling `onRequestClose`.
+  if (!isScreenFocused) return null;
+
   return (
     <Modal
       transparent
@@ -32,10 +39,17 @@ export function Overlay({ label, position, onClose, children }: Props) {
         onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+      {/* The keyboard covers the bottom inset, so the offset subtracts it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.stage}
+      >
         <View
           // Takes the first focus, so that a stray Enter cannot press a destructive button.
           tabIndex={-1}
+          // View flattening would remove this view together with its VoiceOver escape handler.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.stage, { justifyContent: position, paddingTop: top + space.l }]}
         >

@@ -47,6 +47,8 @@ export function TabNavigator() {
       )}
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, and Android would scale the labels out of it.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: [styles.label, { maxWidth: tabWidth }],

@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
+import { useModalAutoFocus } from './useModalAutoFocus';
 
 interface Props {
   title: string;
@@ -28,6 +29,7 @@ export function TextSheet(props: Props) {
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
+  const autoFocusProps = useModalAutoFocus();
   const length = visibleCharacters(text.trim()).length;
 
   async function save() {
@@ -51,7 +53,7 @@ export function TextSheet(props: Props) {
       footer={<Button label={t('save')} busy={isSaving} onPress={() => void save()} />}
     >
       <TextField
-        autoFocus
+        {...autoFocusProps}
         selectTextOnFocus={!field.multiline}
         onSubmitEditing={field.multiline ? undefined : () => void save()}
         {...field}

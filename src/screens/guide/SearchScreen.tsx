@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { MAX_QUERY_LENGTH } from '../../../domain/guide/search';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { space } from '../../components/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCatalogue } from '../../context/catalogue/hooks';
 import { SearchGroup } from './parts/SearchGroup';
 import { useSearch } from './parts/useSearch';
@@ -19,8 +20,11 @@ export function SearchScreen() {
   const firstYear = useCatalogue().contests.at(-1)?.year;
   const { typed, type, query, groups } = useSearch();
   const count = groups.reduce((sum, group) => sum + group.items.length, 0);
+  const countText = query && t('search.count', { count });
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const list = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+
+  useAnnouncement(countText);
 
   useEffect(() => {
     list.current?.scrollTo({ y: 0, animated: false });
@@ -33,7 +37,7 @@ export function SearchScreen() {
 
   const tally = (
     <Text aria-live="polite" variant="small" color="quiet" style={styles.tally}>
-      {query && t('search.count', { count })}
+      {countText}
     </Text>
   );
 
@@ -63,6 +67,8 @@ export function SearchScreen() {
       </View>
       <KeyboardAwareScrollView
         ref={list}
+        // The keyboard covers the tab bar. On the web, `on-drag` would also react to `scrollTo`.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}
       >
