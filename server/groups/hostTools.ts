@@ -29,10 +29,12 @@ export function replaceCode(userId: string): Change {
   };
 }
 
+/** The step only increases, so a delayed request cannot undo a later one. */
 export function setRevealStep(userId: string, step: number): Change {
   return async (db, state) => {
     requireHost(state, userId);
     requireClosed(state);
+    if (step <= state.group.revealStep) return false;
     await db.query('UPDATE groups SET reveal_step = $2 WHERE id = $1', [state.group.id, step]);
   };
 }

@@ -65,7 +65,17 @@ export function createGroupService(context: ServerContext) {
       const { groupId, entryId, value } = event;
       const showId = (await findEntry(entryId))?.showId ?? null;
       const updatedAt = capEditTime(event.updatedAt, clock.now().getTime());
-      return batcher.save({ groupId, userId, showId, entryId, value, updatedAt, socketId });
+      const claimedAt = updatedAt < event.updatedAt ? event.updatedAt : null;
+      return batcher.save({
+        groupId,
+        userId,
+        showId,
+        entryId,
+        value,
+        updatedAt,
+        claimedAt,
+        socketId,
+      });
     },
 
     async react(userId: string, { groupId, emoji, entryId }: ReactionEvent) {

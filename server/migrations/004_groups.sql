@@ -45,6 +45,8 @@ CREATE TABLE group_scores (
   value smallint CHECK (value BETWEEN 1 AND 12),
   -- Milliseconds since 1970, by the device that made the edit.
   updated_at bigint NOT NULL,
+  -- The device's time if it was in the future, so that `updated_at` was capped. Otherwise null.
+  claimed_at bigint,
   revision integer NOT NULL,
   PRIMARY KEY (group_id, seat, entry_id)
 );

@@ -1,4 +1,5 @@
 import type { OwnScore } from '../../../domain/groups/schemas';
+import { MINUTE_MS } from '../../../domain/time';
 import type { Queryable } from '../../db/pool';
 
 export interface ScoreEdit extends OwnScore {
@@ -6,8 +7,13 @@ export interface ScoreEdit extends OwnScore {
   userId: string;
   /** The entry's show, or null if the entry cannot be scored. */
   showId: string | null;
+  /** The device's time if `updatedAt` had to be capped, and otherwise null. */
+  claimedAt: number | null;
   socketId?: string;
 }
+
+/** Far longer than a request can be in flight. */
+const MAX_REORDERING_MS = 10 * MINUTE_MS;
 
 export type Outcome =
   | [verdict: 'stored', seat: number, revision: number]
@@ -20,6 +26,7 @@ export type Outcome =
 // `judged` reads the database as it was when the statement began. That still holds for a group
 // that `free` locks at the same revision, so a score can never slip past a close or a removal.
 // "kept" comes before "closed", because a counted score whose answer was lost is sent again.
+// Capped times follow the order of arrival, so two capped edits are ordered by `claimed_at`.
 // LIMIT 1 makes each look-up use its index, however small the tables were when this was planned.
 const WRITE_SCORES = `
   WITH judged AS (
@@ -30,13 +37,16 @@ const WRITE_SCORES = `
           'not_member'))
         WHEN s.updated_at > e.updated_at
           OR s.updated_at = e.updated_at AND s.value IS NOT DISTINCT FROM e.value
+          OR s.claimed_at - e.claimed_at BETWEEN 1 AND ${MAX_REORDERING_MS}
           THEN json_build_array('kept', s.value, s.updated_at)
         WHEN g.closed_at IS NOT NULL THEN '["group_closed"]'
         WHEN g.show_id IS DISTINCT FROM e.show_id THEN '["entry_unknown"]'
       END AS outcome
     FROM ROWS FROM (json_to_recordset($1) AS (
-      "groupId" uuid, "userId" uuid, "showId" uuid, "entryId" uuid, value smallint, "updatedAt" bigint
-    )) WITH ORDINALITY AS e (group_id, user_id, show_id, entry_id, value, updated_at, position)
+      "groupId" uuid, "userId" uuid, "showId" uuid, "entryId" uuid, value smallint,
+      "updatedAt" bigint, "claimedAt" bigint
+    )) WITH ORDINALITY
+      AS e (group_id, user_id, show_id, entry_id, value, updated_at, claimed_at, position)
     LEFT JOIN LATERAL (
       SELECT revision, show_id, closed_at FROM groups WHERE id = e.group_id LIMIT 1
     ) g ON true
@@ -44,24 +54,25 @@ const WRITE_SCORES = `
       SELECT seat FROM group_members WHERE user_id = e.user_id AND group_id = e.group_id LIMIT 1
     ) m ON true
     LEFT JOIN LATERAL (
-      SELECT value, updated_at FROM group_scores
+      SELECT value, updated_at, claimed_at FROM group_scores
       WHERE group_id = e.group_id AND seat = m.seat AND entry_id = e.entry_id LIMIT 1
     ) s ON true
   ), free AS (
     SELECT g.id
-    FROM (SELECT DISTINCT group_id, revision FROM judged WHERE outcome IS NULL) wanted, LATERAL (
-      SELECT id FROM groups WHERE id = wanted.group_id AND revision = wanted.revision
+    FROM (SELECT DISTINCT group_id, revision FROM judged WHERE outcome IS NULL) candidate, LATERAL (
+      SELECT id FROM groups WHERE id = candidate.group_id AND revision = candidate.revision
       FOR NO KEY UPDATE SKIP LOCKED
     ) g
   ), advanced AS (
     UPDATE groups SET revision = revision + 1, active_at = $2
     WHERE id = ANY(ARRAY(SELECT id FROM free)) RETURNING id, revision
   ), stored AS (
-    INSERT INTO group_scores (group_id, seat, entry_id, value, updated_at, revision)
-    SELECT group_id, seat, entry_id, value, updated_at, a.revision
+    INSERT INTO group_scores (group_id, seat, entry_id, value, updated_at, claimed_at, revision)
+    SELECT group_id, seat, entry_id, value, updated_at, claimed_at, a.revision
     FROM judged JOIN advanced a ON a.id = group_id WHERE outcome IS NULL
     ON CONFLICT (group_id, seat, entry_id) DO UPDATE
-    SET value = excluded.value, updated_at = excluded.updated_at, revision = excluded.revision
+    SET value = excluded.value, updated_at = excluded.updated_at,
+        claimed_at = excluded.claimed_at, revision = excluded.revision
   )
   SELECT CASE
       WHEN outcome IS NOT NULL THEN outcome

@@ -94,3 +94,10 @@ test('a result link keeps its token until it is revoked, and then gets another',
   expect(await tokenAfter('DELETE')).toBeNull();
   expect(await tokenAfter('PUT')).not.toBe(resultToken);
 });
+
+test('a delayed reveal step does not overwrite a later one', async () => {
+  const { host, path } = await openGroup(server);
+  await host.post(`${path}/close`);
+  await host.put(`${path}/reveal`, { step: 10 });
+  expect((await host.put(`${path}/reveal`, { step: 9 })).body.group.revealStep).toBe(10);
+});

@@ -74,6 +74,13 @@ test('a clock that is a day ahead cannot freeze a score', async () => {
   expect(await anna.score('SE', 8, server.clock.now().getTime())).toMatchObject({ value: 8 });
 });
 
+test('a delayed edit from a clock that is ahead does not overwrite its successor', async () => {
+  const { anna } = await party();
+  const deviceTime = Date.now() + DAY_MS;
+  await anna.score('SE', 9, deviceTime + 1000);
+  expect(await anna.score('SE', 5, deviceTime)).toMatchObject({ value: 9 });
+});
+
 test('a closed group refuses new scores, but confirms one whose answer was lost', async () => {
   const { group, guest, anna, board } = await party();
   await anna.score('SE', 7, 1000);
