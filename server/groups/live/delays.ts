@@ -8,9 +8,17 @@ export interface BatchingDelays {
   reactionDelayMs: number;
   /** The interval at which due frames are sent. */
   flushIntervalMs: number;
+  /** How long a room may be silent before it sends an empty frame. Null for no such frames. */
+  heartbeatIntervalMs: number | null;
 }
 
 const FULL_BATCHING_SOCKET_COUNT = 500;
+
+/**
+ * A client sends `pulse` after 2 s of silence. Broadcasting just before that costs a busy process
+ * much less than answering each client.
+ */
+const HEARTBEAT_INTERVAL_MS = 1750;
 
 /**
  * The delays grow with `socketCount`. A single party gets its scores at once. A busy process, whose
@@ -23,6 +31,7 @@ export function getBatchingDelays(socketCount: number): BatchingDelays {
     scoreDelayMs: interpolate(0, 125, load),
     reactionDelayMs: interpolate(100, 500, load),
     flushIntervalMs: interpolate(5, 50, load),
+    heartbeatIntervalMs: load === 1 ? HEARTBEAT_INTERVAL_MS : null,
   };
 }
 

@@ -1,6 +1,9 @@
 import type { ReactionRow, ScoreRow } from '../../../domain/groups/events';
 import type { BatchingDelays } from './delays';
 
+/** Flushing then yields, because Node accepts only one connection per event loop iteration. */
+const MAX_FLUSH_SLICE_MS = 2;
+
 type SendFrame = (rows: ScoreRow[], reactions: ReactionRow[]) => void;
 
 /**
@@ -10,17 +13,30 @@ type SendFrame = (rows: ScoreRow[], reactions: ReactionRow[]) => void;
 export function createFrameScheduler(getDelays: () => BatchingDelays) {
   const dueTimes = new Map<() => void, number>();
   let timer: NodeJS.Timeout | undefined;
+  let continuation: NodeJS.Immediate | undefined;
 
   function startTimer() {
-    timer ??= setTimeout(flushDueBuffers, getDelays().flushIntervalMs);
+    timer ??= setTimeout(handleTimer, getDelays().flushIntervalMs);
   }
 
-  function flushDueBuffers() {
+  function handleTimer() {
     timer = undefined;
     // Started before flushing, so that the time spent writing does not lengthen the interval.
     if (dueTimes.size > 0) startTimer();
+    flushDueBuffers();
+  }
+
+  function flushDueBuffers() {
+    clearImmediate(continuation);
     const now = performance.now();
-    for (const [flush, dueAt] of dueTimes) if (dueAt <= now) flush();
+    for (const [flush, dueAt] of dueTimes) {
+      if (dueAt > now) continue;
+      flush();
+      if (performance.now() - now > MAX_FLUSH_SLICE_MS) {
+        continuation = setImmediate(flushDueBuffers);
+        return;
+      }
+    }
   }
 
   /** Buffers one room's score rows and reactions. Whichever is due first takes the rest along. */
@@ -30,7 +46,12 @@ export function createFrameScheduler(getDelays: () => BatchingDelays) {
 
     function flush() {
       dueTimes.delete(flush);
-      if (rows.length + reactions.length > 0) sendFrame(rows.splice(0), reactions.splice(0));
+      scheduleHeartbeat();
+      sendFrame(rows.splice(0), reactions.splice(0));
+    }
+
+    function flushPending() {
+      if (rows.length + reactions.length > 0) flush();
     }
 
     function scheduleFlush(delayMs: number) {
@@ -39,10 +60,19 @@ export function createFrameScheduler(getDelays: () => BatchingDelays) {
       startTimer();
     }
 
+    function scheduleHeartbeat() {
+      const { heartbeatIntervalMs } = getDelays();
+      if (heartbeatIntervalMs !== null) scheduleFlush(heartbeatIntervalMs);
+    }
+
     return {
-      flush,
+      flushPending,
+      scheduleHeartbeat,
+      /** Discards what is buffered, and stops the heartbeat. */
+      close: () => void dueTimes.delete(flush),
       /** `ageMs` is how long the oldest of `changedRows` has already waited for its commit. */
       addRows(changedRows: ScoreRow[], ageMs: number) {
+        if (changedRows.length === 0) return;
         rows.push(...changedRows);
         scheduleFlush(getDelays().scoreDelayMs - ageMs);
       },

@@ -70,7 +70,7 @@ export function createHub(context: ServerContext, onClosed: (groupId: string) =>
     /** Not `io.close()`, which would also close the HTTP server that Fastify is draining. */
     async close() {
       isClosing = true;
-      for (const room of rooms.all()) room.flush();
+      for (const room of rooms.all()) room.frames.flushPending();
       guard.closeAll();
       presence.close();
       peers?.close();

@@ -78,7 +78,7 @@ export function createRoom(
   function showState(next: GroupState) {
     const before = state;
     if (next.revision <= before.revision) return;
-    frames.flush();
+    frames.flushPending();
     state = next;
 
     for (const [socket, seat] of seats) {
@@ -101,7 +101,7 @@ export function createRoom(
     everyone,
     state: () => state,
     completeUpTo: revisions.completeUpTo,
-    flush: frames.flush,
+    frames,
     showState,
 
     hear(news: News) {

@@ -21,7 +21,7 @@ export function createRooms(
     room.seats.delete(socket);
     void socket.leave(room.groupId);
     if (room.seats.size === 0) {
-      room.flush();
+      room.frames.close();
       byGroup.delete(room.groupId);
     }
     onSeatsChanged(room.groupId);
@@ -37,6 +37,7 @@ export function createRooms(
     byGroup.set(room.groupId, room);
     bySocket.set(socket, room);
     void socket.join(room.groupId);
+    room.frames.scheduleHeartbeat();
     onSeatsChanged(room.groupId);
   }
 

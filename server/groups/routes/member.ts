@@ -15,11 +15,11 @@ import { groupParams, roomRoute, seatParams, type RouteParts } from './shared';
 /** What every member can do. */
 export function addMemberRoutes(app: App, parts: RouteParts) {
   const { pool, clock, sessions, groups, caller, changeRoom } = parts;
-  const requireCapacity = createLoadShedder();
+  const admitRead = createLoadShedder();
 
   // Clients poll this route. Like the socket's `join`, it skips the cost of a response schema.
   app.get('/groups/:groupId', { schema: { params: groupParams } }, async request => {
-    requireCapacity();
+    await admitRead();
     return groups.snapshot(request.params.groupId, await caller(request, READS));
   });
 

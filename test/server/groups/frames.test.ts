@@ -64,3 +64,21 @@ test('the timer stops when every buffer is empty', () => {
   vi.advanceTimersByTime(1000);
   expect(vi.getTimerCount()).toBe(0);
 });
+
+test('with 10,000 sockets a silent room sends an empty frame before each client pulse is due', () => {
+  const { buffer, sentFrames } = createTestBuffer(10_000);
+  buffer.scheduleHeartbeat();
+  vi.advanceTimersByTime(3900);
+  expect(sentFrames).toEqual([
+    [[], []],
+    [[], []],
+  ]);
+});
+
+test('closing a buffer stops its heartbeat', () => {
+  const { buffer, sentFrames } = createTestBuffer(10_000);
+  buffer.scheduleHeartbeat();
+  buffer.close();
+  vi.advanceTimersByTime(3900);
+  expect(sentFrames).toEqual([]);
+});

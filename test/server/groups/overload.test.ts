@@ -5,6 +5,7 @@ import { HIDDEN_SCORE } from '../../../domain/board';
 import {
   createLoadShedder,
   GUARANTEED_READS_PER_SECOND,
+  MAX_QUEUED_READS,
 } from '../../../server/groups/loadShedding';
 import { createSnapshotReader } from '../../../server/groups/snapshot';
 import { createStateLoader } from '../../../server/groups/state';
@@ -21,31 +22,46 @@ describe('load shedding', () => {
     vi.spyOn(performance, 'eventLoopUtilization').mockReturnValue({ active, idle, utilization });
   }
 
-  function createExhaustedShedder(eventLoopTimes) {
+  async function createExhaustedShedder(eventLoopTimes) {
     mockEventLoop(eventLoopTimes);
-    const requireCapacity = createLoadShedder();
-    times(GUARANTEED_READS_PER_SECOND, requireCapacity);
-    return requireCapacity;
+    const admitRead = createLoadShedder();
+    await Promise.all(times(GUARANTEED_READS_PER_SECOND, admitRead));
+    return admitRead;
   }
 
-  test('a saturated process refuses reads past the guaranteed rate, with a retry delay', () => {
-    const requireCapacity = createExhaustedShedder({ active: 500, idle: 0 });
-    expect(requireCapacity).toThrow(
-      expect.objectContaining({
-        code: 'unavailable',
-        details: { retryAfterSeconds: expect.any(Number) },
-      }),
-    );
+  test('a saturated process refuses reads past the guaranteed rate, with a retry delay', async () => {
+    const admitRead = await createExhaustedShedder({ active: 500, idle: 0 });
+    await expect(admitRead()).rejects.toMatchObject({
+      code: 'unavailable',
+      details: { retryAfterSeconds: expect.any(Number) },
+    });
   });
 
-  test('a process with idle time admits reads past the guaranteed rate', () => {
-    expect(createExhaustedShedder({ active: 400, idle: 100 })).not.toThrow();
+  test('a process with idle time admits reads past the guaranteed rate', async () => {
+    const admitRead = await createExhaustedShedder({ active: 400, idle: 100 });
+    await expect(admitRead()).resolves.toBeUndefined();
   });
 
-  test('a saturated process admits reads again in the next second', () => {
-    const requireCapacity = createExhaustedShedder({ active: 500, idle: 0 });
+  test('a saturated process admits reads again in the next second', async () => {
+    const admitRead = await createExhaustedShedder({ active: 500, idle: 0 });
     mockEventLoop({ active: 1000, idle: 0 });
-    expect(requireCapacity).not.toThrow();
+    await expect(admitRead()).resolves.toBeUndefined();
+  });
+
+  test('a read is refused when the queue is full', async () => {
+    mockEventLoop({ active: 100, idle: 400 });
+    const admitRead = createLoadShedder();
+    const queuedReads = Promise.all(times(MAX_QUEUED_READS, admitRead));
+    await expect(admitRead()).rejects.toMatchObject({ code: 'unavailable' });
+    await queuedReads;
+  });
+
+  test('concurrent reads are admitted in separate event loop iterations', async () => {
+    const admitRead = createLoadShedder();
+    const order = [];
+    const firstRead = admitRead().then(() => setImmediate(() => order.push('next iteration')));
+    await Promise.all([firstRead, admitRead(), admitRead().then(() => order.push('third read'))]);
+    expect(order).toEqual(['next iteration', 'third read']);
   });
 });
 
