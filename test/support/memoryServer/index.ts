@@ -26,6 +26,7 @@ export async function startMemoryServer() {
       changed: buildTables(() => []),
       removed: {},
     }),
+    'GET /purchases/checkout': () => ({ stores: ['apple', 'google'], accountHint: null }),
     ...accounts.routes,
     ...scorecardRoutes(catalogue),
     ...groupRoutes(catalogue),
