@@ -4,6 +4,7 @@ import { Refusal } from '../../domain/refusals';
 import { DAY_MS } from '../../domain/time';
 import { addMs, type Clock } from '../clock';
 import { publish } from '../cluster/events';
+import { createBatchLoader } from '../db/batchLoader';
 import { transaction, type Queryable } from '../db/pool';
 import { randomToken, sha256 } from './secrets';
 
@@ -28,23 +29,29 @@ export interface Sessions {
 }
 
 interface SessionRow extends Session {
+  tokenHash: string;
   lastUsedAt: Date;
   isBanned: boolean;
 }
 
 export function createSessions(pool: Pool, clock: Clock): Sessions {
+  const loadSession = createBatchLoader(async (tokenHashes: readonly Buffer[]) => {
+    const { rows } = await pool.query<SessionRow>({
+      name: 'find-sessions',
+      text: `SELECT encode(token_hash, 'hex') AS "tokenHash", id AS "sessionId", user_id AS "userId",
+                    last_used_at AS "lastUsedAt", banned_at IS NOT NULL AS "isBanned"
+             FROM sessions JOIN profiles USING (user_id)
+             WHERE token_hash = ANY($1) AND last_used_at > $2`,
+      values: [tokenHashes, addMs(clock.now(), -SESSION_IDLE_MS)],
+    });
+    const rowsByTokenHash = new Map(rows.map(row => [row.tokenHash, row]));
+    return tokenHashes.map(tokenHash => rowsByTokenHash.get(tokenHash.toString('hex')));
+  });
+
   async function forToken(token: unknown): Promise<Session> {
     if (typeof token !== 'string') throw new Refusal('unauthorized');
     const now = clock.now();
-    const { rows } = await pool.query<SessionRow>({
-      name: 'find-session',
-      text: `SELECT id AS "sessionId", user_id AS "userId", last_used_at AS "lastUsedAt",
-                    banned_at IS NOT NULL AS "isBanned"
-             FROM sessions JOIN profiles USING (user_id)
-             WHERE token_hash = $1 AND last_used_at > $2`,
-      values: [sha256(token), addMs(now, -SESSION_IDLE_MS)],
-    });
-    const [row] = rows;
+    const row = await loadSession(sha256(token));
     if (!row) throw new Refusal('unauthorized');
     if (row.isBanned) throw new Refusal('banned');
 
