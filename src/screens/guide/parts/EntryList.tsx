@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Entry } from '../../../../domain/catalogue/schemas';
 import { EntryRow } from '../../../components/EntryRow';
+import { useDeferredRows } from '../../../components/useDeferredRows';
 import { useLabels } from '../../../context/catalogue/hooks';
-import { useFirstRowsFirst } from './useFirstRowsFirst';
 import { useLinks } from './useLinks';
 
 interface Props {
@@ -17,7 +17,7 @@ export function EntryList({ entries, numberedBy = 'runningOrder', trailing, onPr
   const links = useLinks();
   const numbered = entries.some(entry => entry[numberedBy] !== null);
 
-  return useFirstRowsFirst(entries).map(entry => (
+  return useDeferredRows(entries).map(entry => (
     <EntryRow
       key={entry.id}
       testID="entry-row"
