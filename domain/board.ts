@@ -6,7 +6,7 @@ import { byRunningOrder, isRanked, roundedMean, TOP_SCORE, type Rankable } from 
 export const HIDDEN_SCORE = -1;
 
 /** One member's scores. An entry that they have not scored is absent. */
-export type Ballot = Readonly<Record<EntryKey, number>>;
+type Ballot = Readonly<Record<EntryKey, number>>;
 
 /** A group's ballots, by seat. */
 export type Ballots = Readonly<Record<number, Ballot>>;

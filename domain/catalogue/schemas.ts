@@ -100,7 +100,6 @@ export type Nation = z.infer<typeof nationSchema>;
 export type Artist = z.infer<typeof artistSchema>;
 export type EntryRow = z.infer<typeof entryRowSchema>;
 export type Video = z.infer<typeof videoSchema>;
-export type FanClub = z.infer<typeof fanClubSchema>;
 
 /** An entry's short name within its show: `SE`, or `CH2` for a second song. */
 export type EntryKey = string;

@@ -25,7 +25,7 @@ export type ScoreEvent = z.infer<typeof scoreEventSchema>;
 export type ReactionEvent = z.infer<typeof reactionEventSchema>;
 
 /** A refusal is the answer that has a `code`. */
-export type Ack<T> = (answer: T | RefusalBody) => void;
+type Ack<T> = (answer: T | RefusalBody) => void;
 
 export const CLEARED_SCORE = 0;
 

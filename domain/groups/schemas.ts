@@ -16,7 +16,7 @@ export const groupTitleSchema = lineSchema(MAX_GROUP_TITLE_LENGTH);
 /** A member's number within a group, from 1 and never reused. Others never learn a user's id. */
 export const seatSchema = z.int32().min(1);
 
-export const groupSchema = z.object({
+const groupSchema = z.object({
   id: idSchema,
   code: z.string(),
   showId: idSchema,
@@ -66,7 +66,7 @@ export const roomSnapshotSchema = z.object({
 });
 export type RoomSnapshot = z.infer<typeof roomSnapshotSchema>;
 
-export const groupSummarySchema = groupSchema
+const groupSummarySchema = groupSchema
   .pick({ id: true, showId: true, title: true, state: true, createdAt: true, closedAt: true })
   .extend({ isHost: z.boolean(), memberCount: z.int() });
 export type GroupSummary = z.infer<typeof groupSummarySchema>;

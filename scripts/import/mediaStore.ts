@@ -12,7 +12,7 @@ import type { Problems } from './problems';
 import { CellError } from './read/cells';
 import type { PackRow } from './read/format';
 
-export const PHOTO_SIZE_PIXELS = 1280;
+const PHOTO_SIZE_PIXELS = 1280;
 const MAX_PHOTO_MEGABYTES = 50;
 const PHOTOS_AT_ONCE = 4;
 

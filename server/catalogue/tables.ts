@@ -20,7 +20,7 @@ export type StampedTables = {
   [Table in TableName]: (StoredTables[Table][number] & { changedAt: number })[];
 };
 
-export const sentFields = (table: TableName) =>
+const sentFields = (table: TableName) =>
   Object.keys(catalogueTablesSchema.shape[table].element.shape);
 
 /** In SQL, tables and columns have the same names in snake case. */

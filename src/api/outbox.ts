@@ -100,5 +100,3 @@ export function createOutbox(accountStorage: AccountStorage, canSend: () => bool
     },
   };
 }
-
-export type Outbox = ReturnType<typeof createOutbox>;

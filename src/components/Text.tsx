@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, fonts, MAX_FIXED_FONT_SCALE, type ColorName } from './theme';
 
-export type TextVariant = keyof typeof variants;
+type TextVariant = keyof typeof variants;
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -153,5 +153,3 @@ export async function createSession({ device, storage, clock, onWriteFailure }: 
 
   return { session, request, accountStorage };
 }
-
-export type Session = Awaited<ReturnType<typeof createSession>>['session'];

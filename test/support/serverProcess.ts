@@ -8,7 +8,7 @@ import type { Environment } from '../../server/environment';
 import { runFolder } from './database';
 
 /** Spawns `command` and resolves once its output contains `readyText`. The caller stops it. */
-export async function startProcess(
+async function startProcess(
   command: string,
   args: string[],
   readyText: string,

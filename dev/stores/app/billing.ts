@@ -4,7 +4,7 @@ import type { PhoneSettings } from '../phoneSettings';
 
 const APPROVAL_POLL_MS = 500;
 
-export type SheetAnswer = 'paid' | 'pending' | 'declined' | 'cancelled';
+type SheetAnswer = 'paid' | 'pending' | 'declined' | 'cancelled';
 
 interface Options {
   storesUrl: string;

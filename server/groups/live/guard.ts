@@ -66,5 +66,3 @@ export function createGuard() {
     },
   };
 }
-
-export type Guard = ReturnType<typeof createGuard>;

@@ -5,7 +5,7 @@ import type { News } from './news';
 import type { PresenceReport } from './presence';
 
 /** What processes send each other through the Redis adapter. */
-export interface PeerEvents {
+interface PeerEvents {
   news: (news: News[]) => void;
   presence: (report: PresenceReport) => void;
 }
