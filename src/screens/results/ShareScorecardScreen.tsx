@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Scorecard } from '../../../domain/scorecards/schemas';
-import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
 import { useScorecard } from '../../context/scorecards/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { OnceFetched } from '../scorecards/OnceFetched';
+import { ScorecardNotFound } from '../scorecards/ScorecardNotFound';
 import { useScorecardTitle } from '../scorecards/useScorecardTitle';
 import { ShareView } from './share/ShareView';
 import { usePersonalShareSource } from './share/usePersonalShareSource';
@@ -16,22 +13,9 @@ function ShareScorecard({ scorecard }: { scorecard: Scorecard }) {
   return <ShareView source={source} subtitle={title} />;
 }
 
-export function ShareScorecardScreen({ navigation, route }: ScreenProps<'ShareScorecard'>) {
-  const { t } = useTranslation(['scorecards', 'common']);
+export function ShareScorecardScreen({ route }: ScreenProps<'ShareScorecard'>) {
+  const { t } = useTranslation();
   const scorecard = useScorecard(route.params.id);
-  if (scorecard) return <ShareScorecard scorecard={scorecard} />;
-
-  const openList = () => navigation.popTo('Tabs', { screen: 'Scorecards' });
-  return (
-    <Screen header={<Header title={t('common:share')} />}>
-      <OnceFetched>
-        <EmptyState
-          icon="clipboard-remove-outline"
-          title={t('editor.missingTitle')}
-          message={t('editor.missingMessage')}
-          action={{ label: t('list.title'), onPress: openList }}
-        />
-      </OnceFetched>
-    </Screen>
-  );
+  if (!scorecard) return <ScorecardNotFound title={t('share')} />;
+  return <ShareScorecard scorecard={scorecard} />;
 }

@@ -9,7 +9,7 @@ import { useServices } from '../../context/hooks';
 import { useScorecardField } from '../../context/scorecards/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { Editor } from './editor/Editor';
-import { OnceFetched } from './OnceFetched';
+import { ScorecardNotFound } from './ScorecardNotFound';
 
 export function ScorecardScreen({ navigation, route }: ScreenProps<'Scorecard'>) {
   const { id, showId: draftShowId } = route.params;
@@ -29,19 +29,7 @@ export function ScorecardScreen({ navigation, route }: ScreenProps<'Scorecard'>)
   }, [navigation, storedShowId, draftShowId]);
 
   if (!showId || !scorecardIdSchema.safeParse(id).success) {
-    const openList = () => navigation.popTo('Tabs', { screen: 'Scorecards' });
-    return (
-      <Screen header={<Header title={t('editor.title')} />}>
-        <OnceFetched>
-          <EmptyState
-            icon="clipboard-remove-outline"
-            title={t('editor.missingTitle')}
-            message={t('editor.missingMessage')}
-            action={{ label: t('list.title'), onPress: openList }}
-          />
-        </OnceFetched>
-      </Screen>
-    );
+    return <ScorecardNotFound title={t('editor.title')} />;
   }
 
   if (catalogue.lineUp(showId).length === 0) {
