@@ -25,7 +25,7 @@ export function Avatar({ name, size = 40, color, present }: Props) {
         variant="figure"
         color={color ? 'ground' : 'text'}
         allowFontScaling={false}
-        style={{ fontSize: size * 0.34, lineHeight: size * 0.5 }}
+        style={{ fontSize: size * 0.3, lineHeight: size * 0.5 }}
       >
         {initials(name)}
       </Text>

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.s,
     borderColor: colors.outline,

@@ -26,7 +26,13 @@ export function Header({ title, subtitle, back, onBack, actions }: Props) {
     <View style={[styles.header, isTab && styles.tab, showsBack && styles.withBack]}>
       {showsBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack ?? goBack} />}
       <View style={styles.words}>
-        <Text role="heading" variant={isTab ? 'headline' : 'figure'} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={isTab ? 'headline' : 'figure'}
+          numberOfLines={1}
+          // A tab's title is already large, and scaling would only truncate it.
+          allowFontScaling={!isTab}
+        >
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colors, space } from './theme';
+import { colors, MAX_FIXED_FONT_SCALE, space } from './theme';
 import { Touchable } from './Touchable';
+
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE };
 
 interface Props extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> {
   title: string;
@@ -36,18 +38,18 @@ export function ListRow({
   trailing = onPress && !danger ? <Icon name="chevron-right" size={20} color="quiet" /> : null,
   ...rest
 }: Props) {
-  const numberOfLines = singleLine ? 1 : undefined;
+  const textProps = singleLine ? SINGLE_LINE_PROPS : undefined;
   const style = [styles.row, ruled && styles.ruled, disabled && styles.disabled];
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? 'danger' : 'quiet'} />}
       {leading}
       <View style={styles.words}>
-        <Text variant="strong" color={danger ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+        <Text variant="strong" color={danger ? 'danger' : 'text'} {...textProps}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="quiet" numberOfLines={numberOfLines}>
+          <Text variant="small" color="quiet" {...textProps}>
             {subtitle}
           </Text>
         ) : null}

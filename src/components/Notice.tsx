@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, type Action } from './Button';
+import { useFontScale } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { colors, radius, space, TOUCH_SIZE } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+
+/** An action that would leave the message less width than this wraps under it. */
+const MIN_MESSAGE_WIDTH = 160;
 
 const tones = {
   info: { icon: 'information-outline', color: 'quiet' },
@@ -22,6 +26,7 @@ interface Props {
 }
 
 export function Notice({ message, tone = 'info', icon, action, banner }: Props) {
+  const fontScale = useFontScale();
   useAnnouncement(tone === 'info' ? null : message);
   return (
     <View
@@ -29,7 +34,7 @@ export function Notice({ message, tone = 'info', icon, action, banner }: Props) 
       aria-live="polite"
       style={[styles.notice, banner && styles.banner]}
     >
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon ?? tones[tone].icon} size={20} color={tones[tone].color} />
         <Text variant="small" style={styles.message}>
           {message}
@@ -50,10 +55,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.m,
   },
   banner: { paddingHorizontal: space.xs, borderRadius: 0 },
-  // A long action wraps under the message instead of squeezing it.
   words: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexShrink: 1,
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     gap: space.s,

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from './theme';
+import { FontScaleLimit } from './FontScaleLimit';
+import { colors, MAX_FONT_SCALE, space } from './theme';
 
 interface Props {
   label: string;
@@ -53,7 +54,8 @@ export function Overlay({ label, position, onClose, children }: Props) {
           onAccessibilityEscape={onClose}
           style={[styles.stage, { justifyContent: position, paddingTop: top + space.l }]}
         >
-          {children}
+          {/* A modal that opens from a header or a row must not inherit its limit. */}
+          <FontScaleLimit value={MAX_FONT_SCALE}>{children}</FontScaleLimit>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -3,7 +3,8 @@ import { use, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, COLUMN_WIDTH, space } from './theme';
+import { FontScaleLimit } from './FontScaleLimit';
+import { colors, COLUMN_WIDTH, MAX_DENSE_FONT_SCALE, MAX_FIXED_FONT_SCALE, space } from './theme';
 
 // Leaves room under the focused field for its error.
 const FIELD_CLEARANCE = 56;
@@ -43,7 +44,7 @@ export function Screen(props: Props) {
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.fill, !wide && styles.column]}>
-        {header}
+        <FontScaleLimit value={MAX_DENSE_FONT_SCALE}>{header}</FontScaleLimit>
         {variant === 'fixed' && (
           <View style={[styles.fill, padded && styles.padded]}>{children}</View>
         )}
@@ -51,16 +52,18 @@ export function Screen(props: Props) {
         {variant === 'form' && (
           <KeyboardAwareScrollView bottomOffset={footerHeight + FIELD_CLEARANCE} {...scrolling} />
         )}
-        {footer && variant === 'form' ? (
-          <KeyboardStickyView
-            offset={{ opened: bottomInset }}
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
-          >
-            {footer}
-          </KeyboardStickyView>
-        ) : null}
-        {footer && variant !== 'form' ? <View style={styles.footer}>{footer}</View> : null}
+        <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+          {footer && variant === 'form' ? (
+            <KeyboardStickyView
+              offset={{ opened: bottomInset }}
+              onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+              style={styles.footer}
+            >
+              {footer}
+            </KeyboardStickyView>
+          ) : null}
+          {footer && variant !== 'form' ? <View style={styles.footer}>{footer}</View> : null}
+        </FontScaleLimit>
         <View style={[Boolean(dock) && styles.dock, { paddingBottom: bottomInset }]}>{dock}</View>
       </View>
     </View>

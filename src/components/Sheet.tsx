@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
-import { colors, COLUMN_WIDTH, radius, space } from './theme';
+import { colors, COLUMN_WIDTH, MAX_FIXED_FONT_SCALE, radius, space } from './theme';
 
 interface Props {
   visible: boolean;
@@ -40,16 +41,18 @@ export function Sheet(props: Props) {
     <Overlay label={title} position="flex-end" onClose={onClose}>
       <Rise style={[styles.sheet, { paddingBottom: bottom }]}>
         <View style={styles.heading}>
-          <View style={styles.words}>
-            <Text role="heading" aria-level={2} variant="lead" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="small" color="quiet" numberOfLines={2}>
-                {subtitle}
+          <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+            <View style={styles.words}>
+              <Text role="heading" aria-level={2} variant="lead" numberOfLines={2}>
+                {title}
               </Text>
-            ) : null}
-          </View>
+              {subtitle ? (
+                <Text variant="small" color="quiet" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+          </FontScaleLimit>
           <IconButton icon="close" label={t('close')} color="quiet" onPress={onClose} />
         </View>
         {scrollable ? (
@@ -63,7 +66,11 @@ export function Sheet(props: Props) {
         ) : (
           children
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>{footer}</FontScaleLimit>
+          </View>
+        ) : null}
       </Rise>
     </Overlay>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './Chips';
 import { Text } from './Text';
-import { colors, MAX_FIXED_FONT_SCALE, space, TOUCH_SIZE } from './theme';
+import { colors, MAX_DENSE_FONT_SCALE, space, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
 
 export function Tabs<Value extends string>(props: ChoiceProps<Value>) {
@@ -24,7 +24,7 @@ export function Tabs<Value extends string>(props: ChoiceProps<Value>) {
               color={selected ? 'text' : 'quiet'}
               align="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             >
               {option.label}
             </Text>

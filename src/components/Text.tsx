@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { colors, fonts, MAX_FIXED_FONT_SCALE, type ColorName } from './theme';
+import { FontScaleLimit } from './FontScaleLimit';
+import { colors, fonts, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, type ColorName } from './theme';
 
 type TextVariant = keyof typeof variants;
 
@@ -9,12 +11,17 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** Headings scale less than body text, because doubling them would break words across lines. */
+function getMaxFontScale(variant: TextVariant): number {
+  const { fontFamily, fontSize } = variants[variant];
+  if (fontFamily === fonts.display) return MAX_FIXED_FONT_SCALE;
+  return (MAX_FONT_SCALE * variants.body.fontSize) / fontSize;
+}
+
 export function Text({ variant = 'body', color = 'text', align, style, ...rest }: Props) {
-  // The display face is so wide that doubling it would break single words across lines.
-  const isDisplayFace = variants[variant].fontFamily === fonts.display;
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplayFace ? MAX_FIXED_FONT_SCALE : 2}
+      maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), use(FontScaleLimit))}
       style={[styles.base, styles[variant], { color: colors[color], textAlign: align }, style]}
       {...rest}
     />

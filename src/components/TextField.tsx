@@ -2,7 +2,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colors, fonts, radius, space } from './theme';
+import { colors, fonts, MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE, radius, space } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends ComponentProps<typeof TextInput> {
@@ -48,7 +48,7 @@ export function TextField(props: Props) {
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={code ? 1.2 : 2}
+          maxFontSizeMultiplier={code ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
           placeholderTextColor={colors.quiet}
           selectionColor={colors.mine}
           {...input}

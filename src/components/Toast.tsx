@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Rise } from './Rise';
 import { Text } from './Text';
-import { colors, radius, space } from './theme';
+import { colors, MAX_FIXED_FONT_SCALE, radius, space } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 /** Sits at the top, where it covers neither the score pad nor the keyboard. */
@@ -13,7 +13,12 @@ export function Toast({ message }: { message: string | null }) {
     <View aria-live="polite" style={[styles.layer, { top: top + space.s }]}>
       {message ? (
         <Rise key={message} style={styles.toast}>
-          <Text variant="strong" color="ground" align="center">
+          <Text
+            variant="strong"
+            color="ground"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {message}
           </Text>
         </Rise>

@@ -28,5 +28,11 @@ export const fonts = {
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 640;
 
+/** The largest system font scale that text in scrolling content follows. */
+export const MAX_FONT_SCALE = 2;
+
 /** How far system text may grow inside rows and keys whose height is fixed. */
 export const MAX_FIXED_FONT_SCALE = 1.4;
+
+/** The limit in headers and in rows whose columns share the width of a 320-point screen. */
+export const MAX_DENSE_FONT_SCALE = 1.2;

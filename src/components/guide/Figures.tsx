@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
-import { colors, radius, space } from '../theme';
+import { colors, MAX_FIXED_FONT_SCALE, radius, space } from '../theme';
 
 interface Figure {
   label: string;
@@ -26,7 +26,12 @@ export function Figures({ figures, columns }: { figures: Figure[]; columns: 2 | 
           >
             {value ?? '–'}
           </Text>
-          <Text variant="small" color="quiet" align="center">
+          <Text
+            variant="small"
+            color="quiet"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {label}
           </Text>
         </View>

@@ -2,42 +2,45 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LabelledEntry } from '../../types/entry';
 import { Flag } from '../Flag';
+import { FontScaleLimit } from '../FontScaleLimit';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { colors, radius, space } from '../theme';
+import { colors, MAX_DENSE_FONT_SCALE, radius, space } from '../theme';
 import { Touchable } from '../Touchable';
 
 export function WinnerBlock({ entry, onPress }: { entry: LabelledEntry; onPress: () => void }) {
   const { t } = useTranslation('guide');
   const { points } = entry;
   return (
-    <Touchable testID="winner" onPress={onPress} style={styles.block}>
-      <Flag code={entry.nationCode} width={54} />
-      <View style={styles.words}>
-        <View style={styles.kicker}>
-          <Icon name="trophy" size={14} color="ground" />
-          <Text variant="smallStrong" color="ground">
-            {t('outcome.winner')}
+    <FontScaleLimit value={MAX_DENSE_FONT_SCALE}>
+      <Touchable testID="winner" onPress={onPress} style={styles.block}>
+        <Flag code={entry.nationCode} width={54} />
+        <View style={styles.words}>
+          <View style={styles.kicker}>
+            <Icon name="trophy" size={14} color="ground" />
+            <Text variant="smallStrong" color="ground">
+              {t('outcome.winner')}
+            </Text>
+          </View>
+          <Text variant="lead" color="ground">
+            {entry.nationName}
           </Text>
+          <View style={styles.songAndArtist}>
+            <Text variant="smallStrong" color="ground">
+              {entry.song}
+            </Text>
+            <Text variant="small" color="ground">
+              {entry.artistName}
+            </Text>
+          </View>
         </View>
-        <Text variant="lead" color="ground">
-          {entry.nationName}
-        </Text>
-        <View style={styles.songAndArtist}>
-          <Text variant="smallStrong" color="ground">
-            {entry.song}
+        {points !== null && (
+          <Text variant="headline" color="ground">
+            {points}
           </Text>
-          <Text variant="small" color="ground">
-            {entry.artistName}
-          </Text>
-        </View>
-      </View>
-      {points !== null && (
-        <Text variant="headline" color="ground">
-          {points}
-        </Text>
-      )}
-    </Touchable>
+        )}
+      </Touchable>
+    </FontScaleLimit>
   );
 }
 

@@ -1,9 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Flag } from '../Flag';
+import { FontScaleLimit } from '../FontScaleLimit';
 import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
-import { MAX_FIXED_FONT_SCALE } from '../theme';
+import { MAX_DENSE_FONT_SCALE } from '../theme';
 
 const YEAR_WIDTH = 82;
 const FLAG_WIDTH = 38;
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function YearRow({ year, city, flags, icon, ...row }: Props) {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE);
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_DENSE_FONT_SCALE);
   const shared = flags.length > 1;
   return (
     <ListRow
@@ -31,10 +32,12 @@ export function YearRow({ year, city, flags, icon, ...row }: Props) {
       leading={
         <>
           <View style={{ width: YEAR_WIDTH * scale }}>
-            <Text variant="title">{year}</Text>
-            <Text variant="small" color="quiet" numberOfLines={1}>
-              {city}
-            </Text>
+            <FontScaleLimit value={MAX_DENSE_FONT_SCALE}>
+              <Text variant="title">{year}</Text>
+              <Text variant="small" color="quiet" numberOfLines={1}>
+                {city}
+              </Text>
+            </FontScaleLimit>
           </View>
           <View style={styles.flags}>
             {flags.map(code => (

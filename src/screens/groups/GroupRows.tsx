@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GroupSummary } from '../../../domain/groups/schemas';
 import { Badge } from '../../components/Badge';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
-import { colors, radius } from '../../components/theme';
+import { colors, MAX_FIXED_FONT_SCALE, radius } from '../../components/theme';
 import { useFormat } from '../../components/useFormat';
 import { useLabels } from '../../context/catalogue/hooks';
 import { useGroupTitle } from '../../context/groups/hooks';
@@ -45,11 +46,13 @@ export function GroupRows({ title, groups }: { title: string; groups: GroupSumma
   if (groups.length === 0) return null;
   return (
     <Section title={title}>
-      <Panel rows>
-        {groups.map(group => (
-          <GroupRow key={group.id} group={group} />
-        ))}
-      </Panel>
+      <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+        <Panel rows>
+          {groups.map(group => (
+            <GroupRow key={group.id} group={group} />
+          ))}
+        </Panel>
+      </FontScaleLimit>
     </Section>
   );
 }

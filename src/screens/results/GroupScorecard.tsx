@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chips';
-import { space } from '../../components/theme';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
+import { MAX_DENSE_FONT_SCALE, MAX_FIXED_FONT_SCALE, space } from '../../components/theme';
 import { useGroupResult, useIsResultHidden } from '../../context/results/hooks';
 import { useRoomState } from '../../context/room/hooks';
 import type { Room } from '../../context/room/room';
@@ -34,19 +35,23 @@ function ScorecardSections(props: ResultProps) {
     <View testID="group-scorecard" style={styles.container}>
       {hasRanking && (
         <View style={styles.sectionPicker}>
-          <Chips
-            label={t('sections.label')}
-            options={SECTIONS.map(value => ({ value, label: t(`sections.${value}`) }))}
-            value={section}
-            onChange={setSection}
-          />
+          <FontScaleLimit value={MAX_DENSE_FONT_SCALE}>
+            <Chips
+              label={t('sections.label')}
+              options={SECTIONS.map(value => ({ value, label: t(`sections.${value}`) }))}
+              value={section}
+              onChange={setSection}
+            />
+          </FontScaleLimit>
         </View>
       )}
       {section === 'ranking' && <RankingSection {...props} />}
       {section === 'awards' && <AwardsSection {...props} />}
       {section === 'jury' && <JurySection {...props} />}
       {section === 'grid' && <GridSection {...props} />}
-      <ScorecardFooter {...props} />
+      <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+        <ScorecardFooter {...props} />
+      </FontScaleLimit>
     </View>
   );
 }

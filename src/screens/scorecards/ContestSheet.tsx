@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../components/FontScaleLimit';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { colors, radius, space, TOUCH_SIZE } from '../../components/theme';
@@ -15,9 +16,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** Every contest that has a show, newest first, in two rows of five for each decade. */
+/** Every contest that has a show, newest first, by decade: five to a row, or three with large text. */
 export function ContestSheet({ year: selectedYear, onChoose, onClose }: Props) {
   const { t } = useTranslation('scorecards');
+  const cellWidth = useFontScale() > 1 ? '33%' : '20%';
   const catalogue = useCatalogue();
   const contests = catalogue.contests.filter(({ year }) => catalogue.showsOf(year).length > 0);
   const decades = Object.entries(groupBy(contests, ({ year }) => Math.floor(year / 10))).reverse();
@@ -30,7 +32,7 @@ export function ContestSheet({ year: selectedYear, onChoose, onClose }: Props) {
             {decadeContests.map(({ year, hostCity }) => {
               const isSelected = year === selectedYear;
               return (
-                <View key={year} style={styles.cell}>
+                <View key={year} style={[styles.cell, { width: cellWidth }]}>
                   <Touchable
                     role="radio"
                     aria-checked={isSelected}
@@ -42,7 +44,6 @@ export function ContestSheet({ year: selectedYear, onChoose, onClose }: Props) {
                       variant="figureSmall"
                       color={isSelected ? 'ground' : 'text'}
                       numberOfLines={1}
-                      adjustsFontSizeToFit
                     >
                       {year}
                     </Text>
@@ -60,7 +61,7 @@ export function ContestSheet({ year: selectedYear, onChoose, onClose }: Props) {
 const styles = StyleSheet.create({
   decades: { gap: space.m, marginHorizontal: -CELL_PADDING },
   decade: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '20%', padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
   year: {
     minHeight: TOUCH_SIZE,
     alignItems: 'center',

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Contest, Show } from '../../../domain/catalogue/schemas';
 import { showToScore } from '../../../domain/scorecards/showToScore';
 import { Flag } from '../../components/Flag';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { RadioRow } from '../../components/forms/RadioRow';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { colors, radius, space } from '../../components/theme';
+import { colors, MAX_DENSE_FONT_SCALE, radius, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../components/useFormat';
 import { useCatalogue, useLabels } from '../../context/catalogue/hooks';
@@ -75,13 +76,15 @@ function ContestButton({ contest, onPress }: { contest: Contest; onPress: () => 
       onPress={onPress}
       style={styles.contest}
     >
-      <Text variant="headline" color="mine">
-        {contest.year}
-      </Text>
-      <Flag code={contest.hostCountryCode} width={27} />
-      <Text variant="strong" numberOfLines={2} style={styles.city}>
-        {contest.hostCity}
-      </Text>
+      <FontScaleLimit value={MAX_DENSE_FONT_SCALE}>
+        <Text variant="headline" color="mine">
+          {contest.year}
+        </Text>
+        <Flag code={contest.hostCountryCode} width={27} />
+        <Text variant="strong" numberOfLines={2} style={styles.city}>
+          {contest.hostCity}
+        </Text>
+      </FontScaleLimit>
       <Icon name="chevron-down" color="quiet" />
     </Touchable>
   );

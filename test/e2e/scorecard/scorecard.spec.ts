@@ -14,10 +14,10 @@ test('a closed group opens on its ranking with tie-break reasons', async ({
   const { page } = await openClosedGroup(server, openPhone);
   await expect(getResultRows(page)).toHaveText([
     /^1Sweden.*3 voters · 2 twelves11\.3$/,
-    /^2Estonia.*3 voters · 1 twelveAhead of Austria with more twelves9\.0$/,
+    /^2Estonia.*3 voters · 1 twelve9\.0Ahead of Austria with more twelves$/,
     /^3Austria.*3 voters · 0 twelves9\.0$/,
     /^4Finland.*6\.3$/,
-    /^5Norway.*Ahead of Italy by running order5\.0$/,
+    /^5Norway.*5\.0Ahead of Italy by running order$/,
     /^6Italy.*0 twelves5\.0$/,
   ]);
 });

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Flag } from '../../../components/Flag';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import { Lamps } from '../../../components/Lamps';
 import { ScaleIn } from '../../../components/results/ScaleIn';
 import { Text } from '../../../components/Text';
-import { colors, space } from '../../../components/theme';
+import { colors, MAX_FIXED_FONT_SCALE, space } from '../../../components/theme';
 import { useFormat } from '../../../components/useFormat';
 import type { Reveal } from '../../../context/results/useReveal';
 import type { ResultRow } from '../../../types/results';
@@ -15,10 +16,12 @@ function RevealedRow({ row: { entry, mean } }: { row: ResultRow }) {
   return (
     <ScaleIn style={styles.content}>
       <Flag code={entry.nationCode} width={30} />
-      <Text variant="strong" numberOfLines={1} style={styles.label}>
-        {entry.nationName}
-        <Text variant="small" color="quiet">{`  ${entry.song}`}</Text>
-      </Text>
+      <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+        <Text variant="strong" numberOfLines={1} style={styles.label}>
+          {entry.nationName}
+          <Text variant="small" color="quiet">{`  ${entry.song}`}</Text>
+        </Text>
+      </FontScaleLimit>
       <Text variant="figure" color="room">
         {format.mean(mean)}
       </Text>

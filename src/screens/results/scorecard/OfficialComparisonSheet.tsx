@@ -8,14 +8,18 @@ import { Flag } from '../../../components/Flag';
 import { Panel } from '../../../components/Panel';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { colors, space } from '../../../components/theme';
+import { colors, MAX_DENSE_FONT_SCALE, space } from '../../../components/theme';
 import { useFormat } from '../../../components/useFormat';
 import { useSeatName } from '../../../context/groups/hooks';
 import type { Room } from '../../../context/room/room';
 import type { LabelledEntry } from '../../../types/entry';
 import { useResultFormat } from '../useResultFormat';
 
-const CELL_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
+const CELL_PROPS = {
+  align: 'center',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
+} as const;
 
 /** A positive `difference` means that the group placed the entry higher. */
 function formatDifference(difference: number): string {
@@ -40,7 +44,12 @@ function TableRow({ row: { entry, groupPlace, officialPlace }, showsDifference }
   return (
     <View accessible role="listitem" aria-label={label} style={[styles.row, styles.bodyRow]}>
       <Flag code={entry.nationCode} width={27} />
-      <Text variant="strong" numberOfLines={1} style={styles.nation}>
+      <Text
+        variant="strong"
+        numberOfLines={1}
+        style={styles.nation}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+      >
         {entry.nationName}
       </Text>
       {showsDifference && (

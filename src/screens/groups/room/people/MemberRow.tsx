@@ -7,7 +7,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { Badge } from '../../../../components/Badge';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
-import { colors, radius, space } from '../../../../components/theme';
+import { colors, MAX_FIXED_FONT_SCALE, radius, space } from '../../../../components/theme';
 import { Touchable } from '../../../../components/Touchable';
 import { useSeatName } from '../../../../context/groups/hooks';
 import { progressOf } from '../../../../context/groups/progress';
@@ -43,7 +43,12 @@ export const MemberRow = memo(function MemberRow({ room, group, entries, member,
       <Avatar name={name} color={isOwn ? 'mine' : undefined} present={isOpen && isHere} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            style={styles.name}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {name}
           </Text>
           {isOwn && <Badge label={t('you')} />}
