@@ -1,6 +1,6 @@
 import findLastIndex from 'lodash/findLastIndex.js';
 import pickBy from 'lodash/pickBy.js';
-import { personalRanking, type Rankable } from '../scoring';
+import { isRanked, personalRanking, type Rankable } from '../scoring';
 import type { Score, Scorecard } from './schemas';
 
 type Scores = Scorecard['scores'];
@@ -22,8 +22,14 @@ export function scorecardRanking<E extends Rankable & { id: string }>(
   return personalRanking(entries, entry => card?.scores[entry.id]?.value);
 }
 
-export function scoredCount(entries: readonly { id: string }[], card: Scorecard | undefined) {
-  return entries.filter(entry => card?.scores[entry.id]?.value).length;
+/** Counts only the entries that can be ranked, as a group's progress does. */
+export function getScorecardProgress(
+  entries: readonly (Rankable & { id: string })[],
+  card: Scorecard | undefined,
+) {
+  const rankedEntries = entries.filter(isRanked);
+  const scoredEntries = rankedEntries.filter(entry => card?.scores[entry.id]?.value);
+  return { scored: scoredEntries.length, total: rankedEntries.length };
 }
 
 /** Where to carry on: after the last song that has a score, or at the top once the show is done. */

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import type { Scorecard } from '../../../domain/scorecards/schemas';
-import { scorecardRanking, scoredCount } from '../../../domain/scorecards/scorecard';
+import { getScorecardProgress, scorecardRanking } from '../../../domain/scorecards/scorecard';
 import { useCatalogue, useLabels, useLineUp } from '../../context/catalogue/hooks';
 import { useScorecardTitle } from './useScorecardTitle';
 
@@ -12,10 +12,7 @@ export function useScorecardSummary(card: Scorecard) {
   const labels = useLabels();
   const lineUp = useLineUp(card.showId);
   const show = catalogue.show(card.showId);
-  const progress = t('editor.progress', {
-    scored: scoredCount(lineUp, card),
-    total: lineUp.length,
-  });
+  const progress = t('editor.progress', getScorecardProgress(lineUp, card));
   // A card with no title of its own is already named after its show.
   const showName = card.title && labels.showOfYear(card.showId);
   const city = show && catalogue.contest(show.year)?.hostCity;

@@ -20,6 +20,10 @@ test('a disqualified entry scored 12 shows its badge and is not ranked', async (
   await expectRanking(page, ['Croatia', 'Switzerland']);
 });
 
+test('a disqualified entry is not counted in the progress', async ({ page }) => {
+  await expect(page.getByRole('img', { name: '2 of 25 scored' })).toBeVisible();
+});
+
 test('a disqualified entry scored 12 is absent from the share image', async ({ page }) => {
   const getLayout = await recordCardLayout(page);
   await getButton(page, 'Share').click();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { scorecardRanking, scoredCount } from '../../../../domain/scorecards/scorecard';
+import { getScorecardProgress, scorecardRanking } from '../../../../domain/scorecards/scorecard';
 import { TOP_SCORE } from '../../../../domain/scoring';
 import { Flag } from '../../../components/Flag';
 import { Text } from '../../../components/Text';
@@ -18,7 +18,7 @@ export function TopThree({ id, lineUp }: { id: string; lineUp: LabelledEntry[] }
   const format = useFormat();
   const card = useScorecard(id);
   const topThree = scorecardRanking(lineUp, card).slice(0, 3);
-  const progress = { scored: scoredCount(lineUp, card), total: lineUp.length };
+  const progress = getScorecardProgress(lineUp, card);
 
   return (
     <View testID="top-three" style={styles.strip}>
@@ -70,7 +70,12 @@ export function TopThree({ id, lineUp }: { id: string; lineUp: LabelledEntry[] }
           </Text>
         )}
       </View>
-      <View style={[styles.progress, { width: `${(progress.scored / progress.total) * 100}%` }]} />
+      <View
+        style={[
+          styles.progress,
+          { width: `${(progress.scored / Math.max(progress.total, 1)) * 100}%` },
+        ]}
+      />
     </View>
   );
 }
