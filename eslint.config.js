@@ -55,11 +55,17 @@ export default defineConfig(
       '@typescript-eslint/unbound-method': 'off',
     },
   },
+  // This stand-in renders DOM elements, which may contain text directly.
+  { files: ['dev/stores/app/systemSheet.tsx'], rules: { 'local/no-raw-text': 'off' } },
   { files: ['App.tsx', 'src/**', 'dev/**/*.tsx'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['test/**', '**/*.cjs'],
     languageOptions: { globals: globals.jest },
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      // A Playwright fixture declares a dependency by naming it as a parameter.
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+    },
   },
 
   forbid(['index.js', 'web/**'], [standIns, serverCode]),
