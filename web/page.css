@@ -31,6 +31,11 @@ body {
   scrollbar-width: thin;
 }
 
+/* Focusing a field also scrolls the error under it into view. */
+input {
+  scroll-margin-bottom: 56px;
+}
+
 /* Two rings drawn inside, so that focus shows on amber and green alike and is never clipped. */
 :focus-visible:not(input, textarea, [tabindex='-1']) {
   outline: 2px solid #f3ecdc;

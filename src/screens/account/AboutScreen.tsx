@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
+import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { LampRing } from '../../components/LampRing';
@@ -11,6 +12,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useFormat } from '../../components/useFormat';
+import { useOpenPage } from './useOpenPage';
 
 const FACT_SOURCES = [
   'EurovisionAPI/dataset',
@@ -29,6 +31,7 @@ const DESIGN_SOURCES = [
 export function AboutScreen() {
   const { t } = useTranslation(['account', 'navigation']);
   const format = useFormat();
+  const openPage = useOpenPage();
 
   return (
     <Screen header={<Header title={t('about.title')} />}>
@@ -58,6 +61,12 @@ export function AboutScreen() {
           <ListRow title={t('about.translations')} subtitle={t('about.translationsCredit')} />
         </Panel>
       </Section>
+      <Button
+        label={t('settings.contact')}
+        icon="email-outline"
+        variant="secondary"
+        onPress={() => openPage('contact')}
+      />
     </Screen>
   );
 }

@@ -53,6 +53,13 @@ test('an invalid name or title shows an error and focuses its field', async ({ o
   expect(await fetchGroups(user)).toEqual([]);
 });
 
+test("a field's error is in view above the footer on a 320x568 screen", async ({ openPhone }) => {
+  const viewport = { width: 320, height: 568 };
+  const { page } = await openPhone({ signedIn: true, path: '/groups/new', viewport });
+  await button(page, 'Create group').click();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('a retry after a lost response creates no second group', async ({ openPhone }) => {
   const { page, user } = await openForm(openPhone);
   await page.route('**/api/v1/groups', async route => {
