@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
-import { colors, radius, space } from './theme';
+import { colors, MAX_FIXED_FONT_SCALE, radius, space } from './theme';
 
 interface Props {
   visible: boolean;
   title: string;
   message?: string;
   onClose: () => void;
-  /** Buttons, the main one first. */
+  /** Buttons, the main one first. They stay in view while the content scrolls. */
   actions?: ReactNode;
   children?: ReactNode;
 }
@@ -23,6 +24,7 @@ export function Dialog({ visible, title, message, onClose, actions, children }: 
     <Overlay label={title} position="center" onClose={onClose}>
       <Rise style={[styles.dialog, { marginBottom: bottom + space.xl }]}>
         <ScrollView
+          tabIndex={0}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -32,8 +34,10 @@ export function Dialog({ visible, title, message, onClose, actions, children }: 
           </Text>
           {message ? <Text color="quiet">{message}</Text> : null}
           {children}
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
         </ScrollView>
+        <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
+        </FontScaleLimit>
       </Rise>
     </Overlay>
   );
@@ -50,6 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.xl,
     borderWidth: 1,
   },
-  content: { gap: space.m, padding: space.xl },
-  actions: { gap: space.s, paddingTop: space.s },
+  content: { gap: space.m, padding: space.xl, paddingBottom: space.m },
+  actions: { gap: space.s, padding: space.xl, paddingTop: space.s },
 });

@@ -57,6 +57,8 @@ export function Sheet(props: Props) {
         </View>
         {scrollable ? (
           <ScrollView
+            // Lets a keyboard scroll a sheet that has no controls.
+            tabIndex={0}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, padded && styles.padded]}

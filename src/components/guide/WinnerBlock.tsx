@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LabelledEntry } from '../../types/entry';
 import { Flag } from '../Flag';
-import { FontScaleLimit } from '../FontScaleLimit';
+import { FontScaleLimit, useFontScale } from '../FontScaleLimit';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { colors, MAX_DENSE_FONT_SCALE, radius, space } from '../theme';
@@ -11,10 +11,12 @@ import { Touchable } from '../Touchable';
 export function WinnerBlock({ entry, onPress }: { entry: LabelledEntry; onPress: () => void }) {
   const { t } = useTranslation('guide');
   const { points } = entry;
+  // Large text needs the flag's width for the nation's name.
+  const flagWidth = useFontScale() > 1 ? 33 : 54;
   return (
     <FontScaleLimit value={MAX_DENSE_FONT_SCALE}>
       <Touchable testID="winner" onPress={onPress} style={styles.block}>
-        <Flag code={entry.nationCode} width={54} />
+        <Flag code={entry.nationCode} width={flagWidth} />
         <View style={styles.words}>
           <View style={styles.kicker}>
             <Icon name="trophy" size={14} color="ground" />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GroupSummary } from '../../../domain/groups/schemas';
-import { Badge } from '../../components/Badge';
 import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -22,6 +21,7 @@ function GroupRow({ group }: { group: GroupSummary }) {
   const facts = [
     group.title && labels.showOfYear(group.showId),
     t('people', { count: group.memberCount }),
+    isOpen && group.isHost && t('host'),
     group.closedAt && format.date(group.closedAt, 'short'),
   ];
 
@@ -35,7 +35,6 @@ function GroupRow({ group }: { group: GroupSummary }) {
           <Icon name={isOpen ? 'sofa' : 'trophy-outline'} color={isOpen ? 'ground' : 'quiet'} />
         </View>
       }
-      trailing={isOpen && group.isHost ? <Badge label={t('host')} color="mine" /> : undefined}
       onPress={() => navigation.navigate('Room', { groupId: group.id })}
     />
   );

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -10,9 +11,9 @@ import { colors, space } from '../../../components/theme';
 import type { ResultRow } from '../../../types/results';
 import type { ResultProps } from '../types';
 import { GRID_COLUMN_WIDTH, GRID_ROW_HEIGHT, GridColumn } from './GridColumn';
-import { useNamedJurors } from './useNamedJurors';
+import { useNamedJurors, type NamedJuror } from './useNamedJurors';
 
-const ROW_HEADER_WIDTH = 140;
+const ROW_HEADER_WIDTH = 152;
 const HEADER_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.15 };
 
 function getColumnLayout(_jurors: unknown, index: number) {
@@ -33,6 +34,27 @@ function RowHeader({ row: { entry, place } }: { row: ResultRow }) {
   );
 }
 
+/** Gives the first word its own line, so that a long one is truncated instead of broken in two. */
+function ColumnHeader({ juror }: { juror: NamedJuror }) {
+  const [firstWord, ...otherWords] = juror.name.split(' ');
+  return (
+    <View testID="grid-column-header" style={styles.columnHeader}>
+      {compact([firstWord, otherWords.join(' ')]).map((line, index) => (
+        <Text
+          key={index}
+          variant="smallStrong"
+          color={juror.isCurrentUser ? 'mine' : 'text'}
+          align="center"
+          {...HEADER_TEXT_PROPS}
+          numberOfLines={1}
+        >
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /** Entries by jurors. Both headers stay visible while scrolling, and columns are virtualized. */
 export function GridSection({ room, result }: ResultProps) {
   const jurors = useNamedJurors(room, result);
@@ -48,17 +70,7 @@ export function GridSection({ room, result }: ResultProps) {
           style={[styles.columnHeaders, { width: jurors.length * GRID_COLUMN_WIDTH }, headerOffset]}
         >
           {jurors.map(juror => (
-            <Text
-              key={juror.seat}
-              testID="grid-column-header"
-              variant="smallStrong"
-              color={juror.isCurrentUser ? 'mine' : 'text'}
-              align="center"
-              style={styles.columnHeader}
-              {...HEADER_TEXT_PROPS}
-            >
-              {juror.name}
-            </Text>
+            <ColumnHeader key={juror.seat} juror={juror} />
           ))}
         </Animated.View>
       </View>

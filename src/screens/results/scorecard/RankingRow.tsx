@@ -63,12 +63,12 @@ export function RankingRow({ row }: { row: ResultRow }) {
             {format.mean(mean)}
           </Text>
         </View>
+        {tieText ? (
+          <Text variant="small" color={getColor('room')} align="right">
+            {tieText}
+          </Text>
+        ) : null}
       </FontScaleLimit>
-      {tieText ? (
-        <Text variant="small" color={getColor('room')} align="right">
-          {tieText}
-        </Text>
-      ) : null}
     </View>
   );
 }
