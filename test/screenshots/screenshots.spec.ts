@@ -1,10 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { MAX_FONT_SCALE } from '../../src/components/theme';
 import { test } from '../e2e/support/fixtures';
+import { emulateFontScale } from '../e2e/support/fontScale';
 import { SCENARIOS } from '../scenarios';
 import { runScenario, SMALL_VIEWPORT } from '../scenarios/driver';
 import { writeContactSheet } from './contactSheet';
-import { emulateFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
 const PHONE_VIEWPORTS = [SMALL_VIEWPORT, { width: 390, height: 844 }];
@@ -12,8 +13,7 @@ const VARIANTS = [
   { name: 'en', language: 'en' },
   { name: 'de', language: 'de' },
   { name: 'pl', language: 'pl' },
-  // The app caps all text at twice its size.
-  { name: 'large-text', language: 'en', fontScale: 2 },
+  { name: 'large-text', language: 'en', fontScale: MAX_FONT_SCALE },
 ];
 
 async function resizeViewport(page, viewport) {

@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { runFolder } from '../../support/database';
+
 /** Runs in the page. Scales each text element as it mounts, within the limits of its props. */
 function observeTextElements(fontScale) {
   // react-native-web drops the scaling props, so they are read from React's tree. A nested <Text>
@@ -40,10 +44,10 @@ function observeTextElements(fontScale) {
 export async function emulateFontScale(page, fontScale) {
   await page.addInitScript(observeTextElements, fontScale);
   // `useWindowDimensions().fontScale` is the literal 1 in the bundle.
-  await page.route('**/assets/*.js', async route => {
-    const response = await route.fetch();
-    const source = await response.text();
+  await page.route('**/assets/*.js', route => {
+    const { pathname } = new URL(route.request().url());
+    const source = readFileSync(join(runFolder(), 'web', pathname), 'utf8');
     const body = source.replaceAll(/\bfontScale:1\b/g, `fontScale:${fontScale}`);
-    await route.fulfill({ response, body });
+    return route.fulfill({ contentType: 'text/javascript', body });
   });
 }
