@@ -30,6 +30,7 @@ export function ConfirmDialog(props: Props) {
       onClose={onCancel}
       actions={
         <>
+          {error ? <Notice tone="error" message={error} /> : null}
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
@@ -41,7 +42,6 @@ export function ConfirmDialog(props: Props) {
       }
     >
       {children}
-      {error ? <Notice tone="error" message={error} /> : null}
     </Dialog>
   );
 }
