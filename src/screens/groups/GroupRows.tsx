@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GroupSummary } from '../../../domain/groups/schemas';
+import { Button } from '../../components/Button';
 import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -11,6 +13,9 @@ import { colors, MAX_FIXED_FONT_SCALE, radius } from '../../components/theme';
 import { useFormat } from '../../components/useFormat';
 import { useLabels } from '../../context/catalogue/hooks';
 import { useGroupTitle } from '../../context/groups/hooks';
+
+const INITIAL_ROW_COUNT = 10;
+const PAGE_SIZE = 30;
 
 function GroupRow({ group }: { group: GroupSummary }) {
   const { t } = useTranslation('groups');
@@ -42,16 +47,28 @@ function GroupRow({ group }: { group: GroupSummary }) {
 
 /** A titled list of groups, or nothing when there are none. */
 export function GroupRows({ title, groups }: { title: string; groups: GroupSummary[] }) {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (groups.length === 0) return null;
+
   return (
     <Section title={title}>
       <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
         <Panel rows>
-          {groups.map(group => (
+          {groups.slice(0, rowCount).map(group => (
             <GroupRow key={group.id} group={group} />
           ))}
         </Panel>
       </FontScaleLimit>
+      {groups.length > rowCount && (
+        <Button
+          label={t('showMore')}
+          variant="quiet"
+          icon="chevron-down"
+          compact
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
     </Section>
   );
 }

@@ -32,6 +32,16 @@ test('Home lists open groups, and the tab past ones too, with or without the ser
   await expect(getGroupRows(page)).toHaveText([/Tonight/, /Last year/]);
 });
 
+test('a list of more than ten groups shows the rest on request', async ({ openPhone, server }) => {
+  const anna = await server.signIn();
+  for (let count = 0; count < 12; count++) await closeGroup(anna, await createGroup(anna));
+  const { page } = await openPhone({ email: anna.email, path: '/groups' });
+  await expect(getGroupRows(page)).toHaveCount(10);
+
+  await button(page, 'Show more').click();
+  await expect(getGroupRows(page)).toHaveCount(12);
+});
+
 test('a list that was never fetched offers Retry', async ({ openPhone }) => {
   const { page, user } = await openPhone({ signedIn: true, path: '/health' });
   await createGroup(user);

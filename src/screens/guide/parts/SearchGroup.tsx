@@ -26,7 +26,7 @@ function rowsOf(group: ResultGroup, count: number) {
 }
 
 export function SearchGroup({ group }: { group: ResultGroup }) {
-  const { t } = useTranslation('guide');
+  const { t } = useTranslation(['guide', 'common']);
   const [opened, setOpened] = useState({ group, count: FIRST_ROWS });
   // A new query starts short again, without redrawing the rows that it shares with the last.
   const count = opened.group === group ? opened.count : FIRST_ROWS;
@@ -37,7 +37,7 @@ export function SearchGroup({ group }: { group: ResultGroup }) {
         {rowsOf(group, count)}
         {group.items.length > count && (
           <Button
-            label={t('search.more')}
+            label={t('common:showMore')}
             variant="quiet"
             icon="chevron-down"
             compact
