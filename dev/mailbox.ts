@@ -27,6 +27,7 @@ export async function startMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    greetingDelay: 0,
     onConnect(_session, answer) {
       if (behaviour !== 'stall') answer();
     },

@@ -60,31 +60,37 @@ export function parseQuery(typed: string) {
   return readings.filter(words => words.length > 0).map(reading);
 }
 
-function scoreOf({ name, words }: Searchable<unknown>, query: Query[number]): number {
+/** Scores a row that is known to contain the `needle` of every term of `query`. */
+function computeRelevance({ name, words }: Searchable<unknown>, query: Query[number]): number {
   let score = POINTS.match;
+  let hasTermInName = false;
   for (const term of query.terms) {
-    if (!words.includes(term.start)) continue;
+    if (term.needle !== term.start && !words.includes(term.start)) continue;
     score += POINTS.wordStart;
     if (words.includes(term.whole)) score += POINTS.wholeWord;
-    if (name.includes(term.start)) score += POINTS.inName;
+    if (name.includes(term.start)) {
+      score += POINTS.inName;
+      hasTermInName = true;
+    }
   }
-  if (!name.includes(query.phrase)) return score;
+  if (!hasTermInName || !name.includes(query.phrase)) return score;
   return score + (name.includes(query.wholeName) ? POINTS.wholeName : POINTS.nameStart);
 }
 
-function rank<Item>(rows: readonly Searchable<Item>[], query: Query[number]): Matches<Item> {
-  let found = rows;
-  for (const { needle } of query.terms) found = found.filter(row => row.words.includes(needle));
+function rankRows<Item>(rows: readonly Searchable<Item>[], query: Query[number]): Matches<Item> {
+  let matches = rows;
+  for (const { needle } of query.terms) matches = matches.filter(row => row.words.includes(needle));
 
-  // Scores are small whole numbers, so piles are quicker than a sort and keep the rows' order.
-  const piles: Item[][] = [];
-  for (const row of found) (piles[scoreOf(row, query)] ??= []).push(row.item);
-  return { score: Math.max(piles.length - 1, 0), items: piles.reverse().flat() };
+  // Scores are small integers, so a bucket sort is faster than a comparison sort, and it is stable.
+  const buckets: Item[][] = [];
+  for (const row of matches) (buckets[computeRelevance(row, query)] ??= []).push(row.item);
+  const items = buckets.reduce((lowerScored, bucket) => bucket.concat(lowerScored), []);
+  return { score: Math.max(buckets.length - 1, 0), items };
 }
 
 /** The rows that hold every word of the query, in any order, best match first. */
 export function findMatches<Item>(rows: readonly Searchable<Item>[], query: Query): Matches<Item> {
-  const [first = { items: [], score: 0 }, second] = query.map(each => rank(rows, each));
+  const [first = { items: [], score: 0 }, second] = query.map(each => rankRows(rows, each));
   if (!second) return first;
   return {
     items: [...new Set([...first.items, ...second.items])],

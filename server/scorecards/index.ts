@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import {
-  scorecardChangesSchema,
   scorecardContentSchema,
   scorecardIdSchema,
   scorecardSchema,
@@ -24,14 +23,11 @@ const querystring = z.object({ since: z.coerce.number().int().min(0).default(0) 
 export function scorecardsFeature({ pool, clock, sessions, limiter }: ServerContext): Feature {
   return {
     api(app) {
-      app.get(
-        '/scorecards',
-        { schema: { querystring, response: { 200: scorecardChangesSchema } } },
-        async request => {
-          const { userId } = await sessions.require(request);
-          return readChanges(pool, userId, request.query.since);
-        },
-      );
+      // No response schema: the query selects each field, and revalidating every score is slow.
+      app.get('/scorecards', { schema: { querystring } }, async request => {
+        const { userId } = await sessions.require(request);
+        return readChanges(pool, userId, request.query.since);
+      });
 
       app.put(
         '/scorecards/:id',

@@ -1,3 +1,4 @@
+import isPlainObject from 'lodash/isPlainObject';
 import keyBy from 'lodash/keyBy';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -6,6 +7,11 @@ import { scorecardSchema, type Scorecard } from '../../../domain/scorecards/sche
 import { scorecardsApi } from '../../api/scorecards';
 import type { Failure } from '../../types/failure';
 import type { Base } from '../base';
+
+/** Each score was validated when it was received. Repeating that for all of them would slow launch. */
+const cachedScorecardSchema = scorecardSchema.extend({
+  scores: z.custom<Scorecard['scores']>(isPlainObject),
+});
 
 interface RefreshState {
   isRefreshing: boolean;
@@ -18,7 +24,7 @@ interface RefreshState {
 export async function openConfirmed({ accountStorage, request, session }: Base) {
   const api = scorecardsApi(request);
   const [cards, progress] = await Promise.all([
-    accountStorage.openMap('cache', 'scorecards', scorecardSchema),
+    accountStorage.openMap('cache', 'scorecards', cachedScorecardSchema),
     accountStorage.openMap('cache', 'scorecardSync', z.int()),
   ]);
   const refreshState = createStore<RefreshState>(() => ({

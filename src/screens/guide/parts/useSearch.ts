@@ -1,13 +1,14 @@
 import debounce from 'lodash/debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { createSearch } from '../../../../domain/guide/search';
 import { useCatalogue } from '../../../context/catalogue/hooks';
 
 const DEBOUNCE_MS = 150;
 
 export function useSearch() {
-  const catalogue = useCatalogue();
-  const search = useMemo(() => createSearch(catalogue), [catalogue]);
+  // Deferred, so that building the index does not delay the screen's first frame.
+  const catalogue = useDeferredValue(useCatalogue(), null);
+  const search = useMemo(() => catalogue && createSearch(catalogue), [catalogue]);
   const [typed, setTyped] = useState('');
   const [query, setQuery] = useState('');
 
@@ -19,6 +20,6 @@ export function useSearch() {
     setQuerySoon(text.trim());
   }
 
-  const groups = useMemo(() => search(query), [search, query]);
+  const groups = useMemo(() => search?.(query) ?? [], [search, query]);
   return { typed, type, query, groups };
 }
